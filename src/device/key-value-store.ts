@@ -1,0 +1,6 @@
+/** Small persistent strings. Holds settings, never note text. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
