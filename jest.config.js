@@ -1,6 +1,7 @@
 // Tests run in plain Node. Screens are tested in Chromium by Playwright.
 const sharedConfig = {
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/test/support/configure-fast-check.ts'],
   modulePathIgnorePatterns: ['/third_party/', '<rootDir>/build/'],
   transform: {
     '\\.tsx?$': [
