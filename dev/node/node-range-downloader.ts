@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { RangeDownloader } from '../../src/device/network';
 
 export function createNodeRangeDownloader(): RangeDownloader {

@@ -45,7 +45,8 @@ export async function createTestNotebook(deviceOverrides = {}) {
   const errors = [];
   const onError = error => errors.push(error);
   const models = {
-    getModelPath: kind => `/models/${kind}`,
+    // Canned engines only check that the path exists.
+    getModelPath: () => device.fileSystem.dataDirectory,
     verifyModel: async () => {},
   };
   const scheduler = new EngineScheduler({

@@ -9,6 +9,7 @@ export const searchAndChatMigration: Migration = [
     segmentEndIndex INTEGER NOT NULL,
     text TEXT NOT NULL
   )`,
+  "CREATE VIRTUAL TABLE note_index USING fts5(terms, tokenize = 'ascii')",
   'CREATE INDEX chunks_by_note ON chunks (noteId, segmentStartIndex)',
   `CREATE TABLE conversations (
     id TEXT PRIMARY KEY NOT NULL,
