@@ -7,7 +7,12 @@ import { indexOutputs } from '../search/note-index';
 import type { Database } from '../storage/database';
 import { insertRows, type SqlExecutor } from '../storage/sql-executor';
 import { foldText } from '../text/normalizer';
-import { getCustomKind, TAB_KINDS, type CustomPrompt } from './types';
+import {
+  getCustomKind,
+  TAB_KINDS,
+  type CustomKind,
+  type CustomPrompt,
+} from './types';
 
 export const MAX_PROMPT_NAME_LENGTH = 30;
 export const MAX_PROMPT_INSTRUCTION_LENGTH = 500;
@@ -75,6 +80,15 @@ export class CustomPromptStore {
     return this.database.executeSql<CustomPrompt>(
       'SELECT * FROM custom_prompts ORDER BY createdAt, rowid',
     );
+  }
+
+  async getPromptByKind(kind: CustomKind): Promise<CustomPrompt> {
+    const prompts = await this.listPrompts();
+    const prompt = prompts.find(({ id }) => getCustomKind(id) === kind);
+    if (!prompt) {
+      throw new AppError('error.promptMissing');
+    }
+    return prompt;
   }
 
   /** Rejects with a PromptFieldError for invalid input. */

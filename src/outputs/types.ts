@@ -20,6 +20,10 @@ export function getCustomKind(promptId: string): CustomKind {
   return `custom:${promptId}`;
 }
 
+export function isCustomKind(kind: string): kind is CustomKind {
+  return kind.startsWith('custom:');
+}
+
 /** Text, with the position in the recording that it came from. */
 export interface Passage {
   text: string;

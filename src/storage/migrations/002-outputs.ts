@@ -23,13 +23,14 @@ export const outputsMigration: Migration = [
     UNIQUE (noteId, kind)
   )`,
   'CREATE INDEX outputs_by_status ON outputs (status)',
-  // A cache of parsed model responses, as JSON. Backups can omit it.
+  // A cache of usable model responses. Backups can omit it.
   `CREATE TABLE output_steps (
     noteId TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
     kind TEXT NOT NULL,
     promptHash TEXT NOT NULL,
     transcriptRevision INTEGER NOT NULL,
-    result TEXT NOT NULL,
+    text TEXT NOT NULL,
+    finishReason TEXT NOT NULL,
     isConsumed INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (noteId, kind, promptHash)
   )`,

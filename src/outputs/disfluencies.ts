@@ -1,0 +1,48 @@
+/** Removes the hesitation sounds and stutters that need no judgment. */
+import { joinSentences, splitSentences } from '../text/sentences';
+
+/** By language, because "um" is a word in German and Portuguese. */
+const FILLER_PATTERNS: Record<string, RegExp> = {
+  en: /^(?:[Uu]h+m*|[Uu]m+|[Ee]rm?|[Hh]m+|Mm+)$/,
+  de: /^(?:[ÄäÖö]h+m*|[Hh]m+)$/,
+  es: /^(?:[Ee]h+m*|[Ee]m+)$/,
+  fr: /^(?:[Ee]uh+|[Hh]um)$/,
+  it: /^[Ee]hm+$/,
+  nl: /^[EeUu]hm?$/,
+  ru: /^[Ээ]+м*$/,
+};
+
+/** English words that are never doubled on purpose, unlike "had" or "very". */
+const STUTTER_PATTERN =
+  /\b(I|we|they|he|she|the|an?|and|but|or|of|if|to|with|my|our|your|this|what|it's|that's|I'm|I'll|we'll|we're)(?: \1(?![\w'’-]))+/gi;
+
+function removeFillers(sentence: string, fillerPattern: RegExp): string {
+  const words = sentence.split(/\s+/);
+  const keptWords = words.filter(
+    word => !fillerPattern.test(word.replace(/[,.!?…]+$/, '')),
+  );
+  let text = keptWords.join(' ');
+  if (text !== '' && keptWords.at(-1) !== words.at(-1)) {
+    const ending = sentence.match(/[.!?…]*$/)?.[0] ?? '';
+    text = text.replace(/,$/, '') + ending;
+  }
+  if (keptWords[0] !== words[0]) {
+    text = text.charAt(0).toUpperCase() + text.slice(1);
+  }
+  return text;
+}
+
+export function removeDisfluencies(text: string, language: string): string {
+  const fillerPattern = FILLER_PATTERNS[language];
+  if (!fillerPattern) {
+    return text;
+  }
+  const fluentText = joinSentences(
+    splitSentences(text)
+      .map(sentence => removeFillers(sentence, fillerPattern))
+      .filter(sentence => sentence !== ''),
+  );
+  return language === 'en'
+    ? fluentText.replace(STUTTER_PATTERN, '$1')
+    : fluentText;
+}
