@@ -1,45 +1,116 @@
-/** Maintains the full-text index inside the caller's transaction. */
+/**
+ * Maintains the search and retrieval indexes inside the caller's transaction.
+ * Each function has no effect when the note does not exist.
+ */
 import type { SqlExecutor } from '../storage/sql-executor';
-import { extractTerms } from '../text/normalizer';
+import {
+  deleteChunks,
+  deleteTitleTerms,
+  writeChunks,
+  writeTitleTerms,
+} from './retrieval-index';
+import {
+  deleteSlots,
+  writeBlockRows,
+  writeOutputRows,
+  writeTitleRow,
+} from './search-index';
+import { FIRST_OUTPUT_SLOT, getBlockSlot, SLOT_COUNT } from './search-rows';
+import type { IndexedNote, SegmentRange } from './types';
 
-const NOTE_KEY_SQL = '(SELECT noteKey FROM notes WHERE id = ?)';
+async function findIndexedNote(
+  transaction: SqlExecutor,
+  noteId: string,
+): Promise<IndexedNote | undefined> {
+  const [note] = await transaction.executeSql<IndexedNote>(
+    'SELECT noteKey, id, title, language FROM notes WHERE id = ?',
+    [noteId],
+  );
+  return note;
+}
 
+function getRangeToEnd(
+  noteId: string,
+  segmentStartIndex: number,
+): SegmentRange {
+  return {
+    noteId,
+    segmentStartIndex,
+    segmentEndIndex: Number.MAX_SAFE_INTEGER,
+  };
+}
+
+/** Call it before deleting the note's row. */
 export async function unindexNote(
   transaction: SqlExecutor,
   noteId: string,
 ): Promise<void> {
-  await transaction.executeSql(
-    `DELETE FROM note_index WHERE rowid = ${NOTE_KEY_SQL}`,
-    [noteId],
-  );
+  const note = await findIndexedNote(transaction, noteId);
+  if (note) {
+    await deleteSlots(transaction, note, 0, SLOT_COUNT);
+    await deleteTitleTerms(transaction, note);
+    await deleteChunks(transaction, getRangeToEnd(noteId, 0));
+  }
 }
 
-async function indexNote(
+export async function indexTitle(
   transaction: SqlExecutor,
   noteId: string,
 ): Promise<void> {
-  const rows = await transaction.executeSql<{ text: string }>(
-    `SELECT title AS text FROM notes WHERE id = ?
-     UNION ALL SELECT text FROM segments WHERE noteId = ?
-     UNION ALL SELECT text FROM outputs WHERE noteId = ?`,
-    [noteId, noteId, noteId],
-  );
-  await unindexNote(transaction, noteId);
-  await transaction.executeSql(
-    `INSERT INTO note_index (rowid, terms) VALUES (${NOTE_KEY_SQL}, ?)`,
-    [noteId, rows.flatMap(row => extractTerms(row.text)).join(' ')],
-  );
+  const note = await findIndexedNote(transaction, noteId);
+  if (note) {
+    await writeTitleRow(transaction, note);
+    await writeTitleTerms(transaction, note);
+  }
 }
 
-export const indexTitle = indexNote;
-export const indexOutputs = indexNote;
-export const indexTranscript: (
+/** Call it after any change to `outputs.text`, deletion included. */
+export async function indexOutputs(
+  transaction: SqlExecutor,
+  noteId: string,
+): Promise<void> {
+  const note = await findIndexedNote(transaction, noteId);
+  if (note) {
+    await writeOutputRows(transaction, note);
+  }
+}
+
+/** Reindexes from `firstChangedIndex` to the end of the transcript. */
+export async function indexTranscript(
   transaction: SqlExecutor,
   noteId: string,
   firstChangedIndex: number,
-) => Promise<void> = indexNote;
-export const indexEditedSegments: (
+): Promise<void> {
+  const note = await findIndexedNote(transaction, noteId);
+  if (note) {
+    const startSlot = getBlockSlot(firstChangedIndex);
+    await writeBlockRows(transaction, note, startSlot, FIRST_OUTPUT_SLOT);
+    // The preceding segment's chunk may have room for the new segments.
+    await writeChunks(
+      transaction,
+      getRangeToEnd(noteId, firstChangedIndex - 1),
+    );
+  }
+}
+
+export async function indexEditedSegments(
   transaction: SqlExecutor,
   noteId: string,
   segmentIndexes: number[],
-) => Promise<void> = indexNote;
+): Promise<void> {
+  const note = await findIndexedNote(transaction, noteId);
+  if (!note) {
+    return;
+  }
+  for (const slot of new Set(segmentIndexes.map(getBlockSlot))) {
+    const indexes = segmentIndexes.filter(
+      index => getBlockSlot(index) === slot,
+    );
+    await writeBlockRows(transaction, note, slot, slot + 1);
+    await writeChunks(transaction, {
+      noteId,
+      segmentStartIndex: Math.min(...indexes),
+      segmentEndIndex: Math.max(...indexes),
+    });
+  }
+}

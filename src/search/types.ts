@@ -31,3 +31,15 @@ export interface Chunk {
   segmentEndIndex: number;
   text: string;
 }
+
+export type SegmentRange = Pick<
+  Chunk,
+  'noteId' | 'segmentStartIndex' | 'segmentEndIndex'
+>;
+
+export interface IndexedNote {
+  noteKey: number;
+  id: string;
+  title: string;
+  language: string | null;
+}

@@ -17,13 +17,12 @@ const STEMMING_RULES: StemmingRule[] = [
   {
     script: /^[a-z]+$/,
     affixes: [
-      /s$/,
+      /(?<!s)s$/,
       /(?:ing|ed|ly|ung(?:en)?|e[mnr]|ern)$/,
       /e[nr]$/,
-      /[aeiouy]{1,2}$/,
+      /[aeiouy]$/,
       /[aeiouy]$/,
       /(?<=([a-z]))\1$/,
-      /s$/,
     ],
     minLength: 3,
     maxLength: 6,

@@ -1,0 +1,148 @@
+/** Turns a question into the retrieval queries to try, most literal first. */
+import { extractContentTerms } from '../text/content-terms';
+import { extractTerms } from '../text/normalizer';
+import { detectLanguage } from '../text/stop-words';
+import { countWords } from '../text/word-count';
+import { findDatePhrase } from './date-parser';
+import type { Calendar, DateRange } from './date-rules';
+import { getFramingTerms, hasBackReference } from './question-words';
+
+export interface RetrievalQuery {
+  /** A match must cover these. With none, every chunk in `range` matches. */
+  topicTerms: string[];
+  /** These affect only the order. */
+  hintTerms: string[];
+  range: DateRange | null;
+  /** True when a partial match should give way to the next query. */
+  requiresAllTerms?: boolean;
+}
+
+export interface QueryPlan {
+  /** The first query with a match supplies the sources. */
+  queries: RetrievalQuery[];
+  /** The earlier questions that a follow-up depends on, oldest first. */
+  contextQuestions: string[];
+}
+
+export interface PlanningContext {
+  calendar: Calendar;
+  /** The languages that the question may be in, most likely first. */
+  languages: readonly string[];
+}
+
+/** A longer question names its own topic, even if it has a pronoun. */
+const MAX_FOLLOW_UP_WORD_COUNT = 7;
+
+function detectQuestionLanguage(
+  question: string,
+  context: PlanningContext,
+): string {
+  return detectLanguage(extractTerms(question), context.languages);
+}
+
+function buildQuery(
+  text: string,
+  language: string,
+  range: DateRange | null,
+): RetrievalQuery {
+  const framingTerms = getFramingTerms(language);
+  const terms = [...new Set(extractContentTerms(text, language))];
+  return {
+    topicTerms: terms.filter(term => !framingTerms.has(term)),
+    hintTerms: terms.filter(term => framingTerms.has(term)),
+    range,
+  };
+}
+
+function planStandalone(
+  question: string,
+  context: PlanningContext,
+): RetrievalQuery[] {
+  const language = detectQuestionLanguage(question, context);
+  const literal = buildQuery(question, language, null);
+  const date = findDatePhrase(question, context.calendar);
+  if (!date) {
+    return [literal];
+  }
+  const filtered = buildQuery(date.remainder, language, date.range);
+  const isAboutRecordings =
+    filtered.topicTerms.length === 0 && filtered.hintTerms.length > 0;
+  if (!date.isAmbiguous || isAboutRecordings) {
+    return [filtered];
+  }
+  const unfiltered = {
+    ...filtered,
+    hintTerms: literal.topicTerms,
+    range: null,
+  };
+  return [{ ...literal, requiresAllTerms: true }, filtered, unfiltered];
+}
+
+/** "When is the meeting?" has no other topic than its framing word. */
+function promoteHints(query: RetrievalQuery): RetrievalQuery {
+  return query.topicTerms.length === 0 && !query.range
+    ? { ...query, topicTerms: query.hintTerms, hintTerms: [] }
+    : query;
+}
+
+/**
+ * Tries both topics together, then the follow-up's own topic, then the
+ * previous topic alone, since a note rarely has the follow-up's exact words.
+ */
+function planFollowUp(
+  queries: readonly RetrievalQuery[],
+  previousQueries: readonly RetrievalQuery[],
+): RetrievalQuery[] {
+  const own = queries.find(query => query.range) ?? queries[0];
+  if (!own) {
+    return [...previousQueries];
+  }
+  const inherited = previousQueries.map(previous => ({
+    ...previous,
+    hintTerms: [...own.topicTerms, ...own.hintTerms],
+    range: own.range ?? previous.range,
+  }));
+  if (own.topicTerms.length === 0) {
+    return inherited;
+  }
+  const combined = inherited.map(query => ({
+    ...query,
+    topicTerms: [...query.topicTerms, ...own.topicTerms],
+    requiresAllTerms: true,
+  }));
+  return [...combined, ...inherited];
+}
+
+function isFollowUp(question: string, context: PlanningContext): boolean {
+  const hasOwnSubject = planStandalone(question, context).some(
+    query => query.topicTerms.length > 0 || query.range,
+  );
+  return (
+    !hasOwnSubject ||
+    (countWords(question) <= MAX_FOLLOW_UP_WORD_COUNT &&
+      hasBackReference(question, detectQuestionLanguage(question, context)))
+  );
+}
+
+export function planQueries(
+  question: string,
+  previousQuestions: readonly string[],
+  context: PlanningContext,
+): QueryPlan {
+  const queries = planStandalone(question, context);
+  const anchor = isFollowUp(question, context)
+    ? ([...previousQuestions]
+        .reverse()
+        .find(text => !isFollowUp(text, context)) ?? previousQuestions[0])
+    : undefined;
+  if (anchor === undefined) {
+    return { queries: queries.map(promoteHints), contextQuestions: [] };
+  }
+  return {
+    queries: planFollowUp(
+      queries,
+      planStandalone(anchor, context).map(promoteHints),
+    ),
+    contextQuestions: [...new Set([anchor, ...previousQuestions.slice(-1)])],
+  };
+}

@@ -1,0 +1,47 @@
+/** Words that shape a question without naming its topic. */
+import { extractContentTerms } from '../text/content-terms';
+import { extractTerms } from '../text/normalizer';
+
+/**
+ * Words for speaking, thinking and deciding, and for a recording itself. People
+ * ask "what did we decide about X" although the recording never says "decide".
+ */
+const FRAMING_WORDS: Record<string, string> = {
+  en: `say tell told talk speak spoke mention discuss explain describe ask
+    think thought opinion feel felt decide decision agree conclude suggest
+    propose recommend happen know remember remind summary summarize recap
+    note recording memo meeting conversation topic`,
+  de: `sagen erzählen sprechen gesprochen besprechen besprochen reden geredet
+    erwähnen diskutieren erklären fragen gefragt denken denkt gedacht Meinung
+    entscheiden beschließen vereinbaren vorschlagen vorgeschlagen passieren
+    erinnern fasse Zusammenfassung Notiz Aufnahme Meeting Gespräch Thema`,
+  es: 'decir dijo dijimos hablar hablamos mencionar decidir pensar resumen nota reunión',
+  fr: 'dire dit parler mentionner discuter décider penser résumer note réunion',
+  it: 'dire detto parlato discusso deciso pensa riassumi nota riunione',
+  pt: 'dizer disse falar falou mencionar decidir pensa resumo nota reunião',
+  ru: 'сказал говорил упомянул обсуждали решили думает заметка встреча',
+  zh: '讨论 决定 提到 认为 总结 笔记 会议',
+  ja: '話 言 議論 決 要約 メモ 会議',
+};
+
+/** Pronouns and adverbs that refer to the previous question, folded. */
+const REFERRING_PATTERNS: Record<string, RegExp> = {
+  en: /^(and|(what|how) about) |\b(it|its|that|this|those|they|them|their|he|him|his|she|her|else|more)\b| (there|then)$/,
+  de: /^und |\b(es|er|sie|ihn|ihm|dort|dazu|dafur|damit|davon|daruber|dabei|danach|noch|mehr)\b| das$/,
+  es: /^y |\b(eso|esto|ella|ellos|alli)\b/,
+  fr: /^et |\b(ca|cela|ils|elles)\b/,
+  it: /^e |\b(questo|quello|lui|lei|loro)\b/,
+  pt: /^e |\b(isso|ele|ela|eles)\b/,
+  ru: /^[аи] |(^| )(это|он|она|они|там)( |$)/,
+  zh: /[它他她那这呢]/,
+  ja: /そ [れこの]|彼/,
+};
+
+export function getFramingTerms(language: string): Set<string> {
+  return new Set(extractContentTerms(FRAMING_WORDS[language] ?? '', language));
+}
+
+export function hasBackReference(question: string, language: string): boolean {
+  const pattern = REFERRING_PATTERNS[language];
+  return pattern?.test(extractTerms(question).join(' ')) ?? false;
+}

@@ -1,0 +1,131 @@
+/** Selects the chunks that may answer a question, or none if nothing matches. */
+import type { SystemInfo } from '../device/system';
+import { localeStore } from '../i18n/text';
+import type { Chunk } from '../search/types';
+import type { SqlExecutor } from '../storage/sql-executor';
+import {
+  CandidateStore,
+  type Candidate,
+  type TermStatistics,
+} from './candidate-store';
+import { rankChunks, type RankedChunk } from './chunk-ranker';
+import {
+  planQueries,
+  type QueryPlan,
+  type RetrievalQuery,
+} from './query-planner';
+import type { Source } from './types';
+
+export interface RetrievalServiceConfig {
+  database: SqlExecutor;
+  systemInfo: Pick<SystemInfo, 'firstWeekday'>;
+}
+
+export interface Retrieval extends Pick<QueryPlan, 'contextQuestions'> {
+  /** Best first. Empty when nothing matches. */
+  sources: Source[];
+  /** True when the first source covers nearly the whole question. */
+  isStrongMatch: boolean;
+}
+
+const MAX_SOURCE_COUNT = 8;
+const MIN_COVERAGE = 0.4;
+const STRONG_COVERAGE = 0.8;
+/** Bounds the index entries that one query scores. */
+const MAX_POSTING_COUNT = 25_000;
+
+/** Drops the most common terms, which cost the most and discriminate least. */
+function selectSearchTerms(statistics: readonly TermStatistics[]): string[] {
+  const terms: string[] = [];
+  let postingCount = 0;
+  for (const { term, matchCount } of statistics) {
+    if (postingCount > 0 && postingCount + matchCount > MAX_POSTING_COUNT) {
+      break;
+    }
+    postingCount += matchCount;
+    terms.push(term);
+  }
+  return terms;
+}
+
+export class RetrievalService {
+  private readonly candidates: CandidateStore;
+
+  constructor(private readonly config: RetrievalServiceConfig) {
+    this.candidates = new CandidateStore(config.database);
+  }
+
+  /** Returns at most 8 chunks of at most 150 words, best first. */
+  async retrieveChunks(
+    question: string,
+    previousQuestions: readonly string[] = [],
+  ): Promise<Chunk[]> {
+    const { sources } = await this.retrieveSources(question, previousQuestions);
+    return sources.map(source => source.chunk);
+  }
+
+  /** `previousQuestions` are those of the same conversation, oldest first. */
+  async retrieveSources(
+    question: string,
+    previousQuestions: readonly string[],
+  ): Promise<Retrieval> {
+    const { queries, contextQuestions } = planQueries(
+      question,
+      previousQuestions,
+      {
+        calendar: {
+          now: new Date(),
+          firstWeekday: this.config.systemInfo.firstWeekday,
+        },
+        languages: [
+          ...(await this.candidates.listLanguages()),
+          localeStore.getState().language,
+        ],
+      },
+    );
+    for (const query of queries) {
+      const chunks = await this.rankQuery(query);
+      const minCoverage = query.requiresAllTerms
+        ? 1
+        : query.topicTerms.length === 0
+          ? 0
+          : MIN_COVERAGE;
+      if (chunks.some(chunk => chunk.coverage >= minCoverage)) {
+        const bestChunks = chunks.slice(0, MAX_SOURCE_COUNT);
+        return {
+          sources: await this.candidates.listSources(
+            bestChunks.map(chunk => chunk.chunkKey),
+          ),
+          isStrongMatch: (bestChunks[0]?.coverage ?? 0) >= STRONG_COVERAGE,
+          contextQuestions,
+        };
+      }
+    }
+    return { sources: [], isStrongMatch: false, contextQuestions };
+  }
+
+  private async rankQuery(query: RetrievalQuery): Promise<RankedChunk[]> {
+    const { topicTerms, hintTerms, range } = query;
+    const statistics = await this.candidates.listTermStatistics([
+      ...new Set([...topicTerms, ...hintTerms]),
+    ]);
+    const candidates: Candidate[] = [];
+    if (statistics.length > 0) {
+      const searchTerms = selectSearchTerms(statistics);
+      candidates.push(
+        ...(await this.candidates.listTextMatches(searchTerms, range)),
+      );
+    }
+    if (topicTerms.length > 0) {
+      candidates.push(
+        ...(await this.candidates.listTitleMatches(topicTerms, range)),
+      );
+    } else if (range) {
+      candidates.push(...(await this.candidates.listDateMatches(range)));
+    }
+    const candidatesByKey = new Map(
+      candidates.map(candidate => [candidate.chunkKey, candidate]),
+    );
+    return rankChunks([...candidatesByKey.values()], statistics, topicTerms);
+  }
+}
