@@ -10,7 +10,7 @@ export const MAX_EXTRA_WORD_COUNT = 2;
 const MIN_FUZZY_LENGTH = 4;
 const MAX_SPELLING_EDIT_RATIO = 0.5;
 /** For a single word that also sounds different. */
-const STRICT_SPELLING_EDIT_RATIO = 0.35;
+const STRICT_SPELLING_EDIT_RATIO = 0.45;
 const SOUNDS_WITHOUT_EDIT = 3;
 const SOUNDS_PER_EDIT = 3;
 const CONSONANTS_PER_EDIT = 6;

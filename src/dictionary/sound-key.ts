@@ -15,7 +15,7 @@ const SOUND_RULES: readonly (readonly [RegExp, string])[] = [
   [/[cq]/g, 'k'],
   [/dg|dj|zh|g(?=eo)|gi(?=[aou])/g, 'j'],
   [/igh/g, 'i'],
-  [/v$/, 'f'],
+  [/([eo])v$/, '$1f'],
   [/dt/g, 't'],
   [/z/g, 's'],
   [/([^aeiouy])h|h(?![aeiouy])/g, '$1'],
