@@ -18,15 +18,23 @@ const STUTTER_PATTERN =
 
 function removeFillers(sentence: string, fillerPattern: RegExp): string {
   const words = sentence.split(/\s+/);
-  const keptWords = words.filter(
-    word => !fillerPattern.test(word.replace(/[,.!?…]+$/, '')),
+  const fillerFlags = words.map(word =>
+    fillerPattern.test(word.replace(/[,.!?…]+$/, '')),
   );
-  let text = keptWords.join(' ');
-  if (text !== '' && keptWords.at(-1) !== words.at(-1)) {
+  let text = words
+    .map((word, index) => {
+      // A filler between two commas takes both with it.
+      const opensPause =
+        fillerFlags[index + 1] && words[index + 1]?.endsWith(',');
+      return opensPause ? word.replace(/(\D),$/, '$1') : word;
+    })
+    .filter((_, index) => !fillerFlags[index])
+    .join(' ');
+  if (text !== '' && fillerFlags.at(-1)) {
     const ending = sentence.match(/[.!?…]*$/)?.[0] ?? '';
     text = text.replace(/,$/, '') + ending;
   }
-  if (keptWords[0] !== words[0]) {
+  if (fillerFlags[0]) {
     text = text.charAt(0).toUpperCase() + text.slice(1);
   }
   return text;

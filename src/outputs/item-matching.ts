@@ -67,26 +67,26 @@ export function removeRepeats(
   return keptProfiles.map(profile => profile.item);
 }
 
-/** Ticks the closest of `items` for each ticked one of `previousItems`. */
+/** Gives each of `items` the tick of its closest match in `previousItems`. */
 export function carryOverTicks(
   previousItems: readonly OutputItem[],
   items: readonly OutputItem[],
   language: string,
 ): OutputItem[] {
-  const profiles = items.map(item => buildProfile(item, language));
-  const doneIds = new Set<string>();
-  for (const doneItem of previousItems.filter(item => item.isDone)) {
-    const doneProfile = buildProfile(doneItem, language);
-    const closest = findMaximum(profiles, profile =>
-      measureSimilarity(doneProfile, profile),
+  const previousProfiles = previousItems.map(item =>
+    buildProfile(item, language),
+  );
+  return items.map(item => {
+    const profile = buildProfile(item, language);
+    const closest = findMaximum(previousProfiles, previous =>
+      measureSimilarity(previous, profile),
     );
     const minSimilarity =
-      closest?.item.startMs === doneItem.startMs
+      closest?.item.startMs === item.startMs
         ? MIN_SAME_SEGMENT_SIMILARITY
         : MIN_REPEAT_SIMILARITY;
-    if (closest && measureSimilarity(doneProfile, closest) >= minSimilarity) {
-      doneIds.add(closest.item.id);
-    }
-  }
-  return items.map(item => ({ ...item, isDone: doneIds.has(item.id) }));
+    return closest && measureSimilarity(closest, profile) >= minSimilarity
+      ? { ...item, isDone: closest.item.isDone }
+      : item;
+  });
 }

@@ -1,5 +1,6 @@
 /** Starts, joins, stops and resumes the generation of outputs. */
 import { createStore } from 'zustand/vanilla';
+import { AbortError } from '../common/abort';
 import { AppError, type ErrorHandler } from '../common/app-error';
 import type { JobPriority, ModelProvider } from '../engines/types';
 import type { SettingsStore } from '../settings/settings-store';
@@ -28,6 +29,8 @@ export interface OutputServiceConfig extends OutputRunnerConfig {
   models: Pick<ModelProvider, 'getModelPath'>;
   onError: ErrorHandler;
 }
+
+type RunWork = (options: RunOptions) => Promise<void>;
 
 interface ActiveRun extends OutputTarget {
   controller: AbortController;
@@ -63,7 +66,7 @@ export class OutputService {
       }
       await this.runStore.markRequested(options);
       await this.runner.runOutput(options);
-    }).completion;
+    });
     const output = await selectOutput(database, noteId, kind);
     if (!output) {
       throw new AppError('error.noteMissing');
@@ -72,21 +75,30 @@ export class OutputService {
   }
 
   /**
-   * Resolves once the request is stored, if a title is due. The title follows
-   * in the background, or after `resumePendingOutputs` if the model is missing.
+   * Resolves when the title is saved, has failed or was stopped, and at once
+   * when none is due. Without the model it waits for `resumePendingOutputs`.
    */
-  async generateAutoTitle(noteId: string): Promise<void> {
-    if (await this.isAutoTitleDue(noteId)) {
-      const target: OutputTarget = { noteId, kind: 'title' };
-      await this.runStore.markRequested(target);
-      this.resumeOutput(target);
-    }
+  generateAutoTitle(noteId: string): Promise<void> {
+    return this.runUnattended({ noteId, kind: 'title' }, async options => {
+      if (await this.isAutoTitleDue(noteId)) {
+        await this.runStore.markRequested(options);
+        await this.runIfModelInstalled(options);
+      }
+    });
   }
 
   /** Resolves once every unfinished output is queued again. */
   async resumePendingOutputs(): Promise<void> {
-    const targets = await this.runStore.listUnfinished();
-    targets.forEach(target => this.resumeOutput(target));
+    for (const target of await this.runStore.listUnfinished()) {
+      this.runUnattended(target, async options => {
+        const isObsolete =
+          target.kind === 'title' &&
+          !(await this.isAutoTitleDue(target.noteId));
+        await (isObsolete
+          ? this.runStore.withdrawRequest(target)
+          : this.runIfModelInstalled(options));
+      }).catch(this.config.onError);
+    }
   }
 
   /** Resolves when the run has stopped. An earlier result is kept. */
@@ -121,35 +133,41 @@ export class OutputService {
     );
   }
 
-  private resumeOutput(target: OutputTarget): void {
-    const isTitle = target.kind === 'title';
-    const priority = isTitle ? 'backlog' : 'interactive';
-    const run = this.startRun(target, priority, async options => {
-      if (isTitle && !(await this.isAutoTitleDue(target.noteId))) {
-        await this.runStore.withdrawRequest(target);
-      } else if (this.config.models.getModelPath('llm') === null) {
-        await this.runStore.markStatus(target, 'pending');
-      } else {
-        await this.runner.runOutput(options);
-      }
-    });
-    run.completion.catch(error => {
-      if (!run.controller.signal.aborted) {
-        this.config.onError(error);
-      }
-    });
+  private runIfModelInstalled(options: RunOptions): Promise<void> {
+    return this.config.models.getModelPath('llm') === null
+      ? this.runStore.markStatus(options, 'pending')
+      : this.runner.runOutput(options);
   }
 
-  /** Returns the target's active run if it has one, without calling `work`. */
-  private startRun(
+  /** For work that no screen awaits, where being stopped is not an error. */
+  private async runUnattended(
+    target: OutputTarget,
+    work: RunWork,
+  ): Promise<void> {
+    const priority = target.kind === 'title' ? 'backlog' : 'interactive';
+    try {
+      await this.startRun(target, priority, work);
+    } catch (error) {
+      if (!(error instanceof AbortError)) {
+        throw error;
+      }
+    }
+  }
+
+  /** Joins the target's active run if it has one, without calling `work`. */
+  private async startRun(
     target: OutputTarget,
     priority: JobPriority,
-    work: (options: RunOptions) => Promise<void>,
-  ): ActiveRun {
+    work: RunWork,
+  ): Promise<void> {
     const key = getOutputKey(target.noteId, target.kind);
     const activeRun = this.activeRuns.get(key);
+    if (activeRun?.controller.signal.aborted) {
+      await Promise.allSettled([activeRun.completion]);
+      return this.startRun(target, priority, work);
+    }
     if (activeRun) {
-      return activeRun;
+      return activeRun.completion;
     }
     const controller = new AbortController();
     const completion = work({
@@ -164,10 +182,9 @@ export class OutputService {
         }
       })
       .finally(() => this.removeRun(key));
-    const run = { ...target, controller, completion };
-    this.activeRuns.set(key, run);
+    this.activeRuns.set(key, { ...target, controller, completion });
     this.updateProgress(key, {});
-    return run;
+    return completion;
   }
 
   private updateProgress(key: string, changes: Partial<OutputProgress>): void {

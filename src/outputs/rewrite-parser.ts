@@ -1,5 +1,5 @@
 /** Accepts a rewritten piece only if it is faithful to what was said. */
-import { joinSentences } from '../text/sentences';
+import { joinSentences, splitSentences } from '../text/sentences';
 import { countWords } from '../text/word-count';
 import { removeDisfluencies } from './disfluencies';
 import { listCapitalizedWords } from './names';
@@ -25,6 +25,7 @@ const MIN_LENGTH_RATIO = 0.5;
 const LENGTH_TOLERANCE_WORD_COUNT = 5;
 const MIN_LINE_COVERAGE = 0.2;
 const MIN_LEAD_IN_COVERAGE = 0.6;
+const QUESTION_MARK_PATTERN = /[?？؟]/;
 
 /** Drops an introduction or a closing remark that has a line to itself. */
 function removeCommentary(text: string, source: Vocabulary): string {
@@ -82,5 +83,11 @@ export function parseRewrite(
     response.finishReason === 'stop' &&
     hasSimilarLength(text, fluentSourceText, kind) &&
     rewrite.measureCoverage(fluentSourceText) >= LIMITS[kind].minRetention;
-  return isComplete && !losesFact && !addsFact ? text : null;
+  const answersQuestion =
+    splitSentences(sourceText).every(sentence =>
+      QUESTION_MARK_PATTERN.test(sentence),
+    ) && !QUESTION_MARK_PATTERN.test(text);
+  return isComplete && !losesFact && !addsFact && !answersQuestion
+    ? text
+    : null;
 }
