@@ -1,13 +1,14 @@
 /** Reads term statistics and candidate chunks from the retrieval index. */
 import { quotePhrase } from '../search/search-query';
-import type { Chunk, SegmentRange } from '../search/types';
+import type { Chunk } from '../search/types';
 import type { SqlExecutor } from '../storage/sql-executor';
 import { STOP_WORD_LANGUAGES } from '../text/stop-words';
 import type { DateRange } from './date-rules';
 import type { Source } from './types';
 
-export interface Candidate extends SegmentRange {
+export interface Candidate {
   chunkKey: number;
+  noteId: string;
   /** Content terms separated by spaces. */
   terms: string;
   titleTerms: string;
@@ -49,14 +50,18 @@ export class CandidateStore {
     return rows.map(row => row.value);
   }
 
-  /** Rarest first. */
+  /** One row for each distinct term, in the order of `terms`. */
   listTermStatistics(terms: readonly string[]): Promise<TermStatistics[]> {
     return this.database.executeSql<TermStatistics>(
       `SELECT value ->> 0 AS term,
          (SELECT count(*) FROM chunk_index WHERE chunk_index MATCH value ->> 1) AS matchCount,
          (SELECT count(*) FROM chunks) AS chunkCount
-       FROM json_each(?) ORDER BY matchCount`,
-      [JSON.stringify(terms.map(term => [term, quotePhrase(term)]))],
+       FROM json_each(?) ORDER BY key`,
+      [
+        JSON.stringify(
+          [...new Set(terms)].map(term => [term, quotePhrase(term)]),
+        ),
+      ],
     );
   }
 
@@ -139,8 +144,7 @@ export class CandidateStore {
     params: readonly string[],
   ): Promise<Candidate[]> {
     return this.database.executeSql<Candidate>(
-      `SELECT chunkKey, noteId, segmentStartIndex, segmentEndIndex,
-         chunk_index.terms, title_index.terms AS titleTerms
+      `SELECT chunkKey, noteId, chunk_index.terms, title_index.terms AS titleTerms
        FROM (${chunkKeySql})
        CROSS JOIN chunks USING (chunkKey)
        CROSS JOIN notes ON notes.id = noteId

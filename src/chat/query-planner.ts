@@ -5,7 +5,11 @@ import { detectLanguage } from '../text/stop-words';
 import { countWords } from '../text/word-count';
 import { findDatePhrase } from './date-parser';
 import type { Calendar, DateRange } from './date-rules';
-import { getFramingTerms, hasBackReference } from './question-words';
+import {
+  getFramingTerms,
+  hasBackReference,
+  removeSpeaker,
+} from './question-words';
 
 export interface RetrievalQuery {
   /** A match must cover these. With none, every chunk in `range` matches. */
@@ -15,6 +19,8 @@ export interface RetrievalQuery {
   range: DateRange | null;
   /** True when a partial match should give way to the next query. */
   requiresAllTerms?: boolean;
+  /** True when the topic terms all come from an earlier question. */
+  isInherited?: boolean;
 }
 
 export interface QueryPlan {
@@ -47,11 +53,15 @@ function buildQuery(
 ): RetrievalQuery {
   const framingTerms = getFramingTerms(language);
   const terms = [...new Set(extractContentTerms(text, language))];
-  return {
-    topicTerms: terms.filter(term => !framingTerms.has(term)),
-    hintTerms: terms.filter(term => framingTerms.has(term)),
-    range,
-  };
+  const subjectTerms = terms.filter(term => !framingTerms.has(term));
+  // Transcripts have no speaker labels, so a speaker's name is only a hint.
+  const unattributedTerms = extractContentTerms(removeSpeaker(text), language);
+  const spokenTerms = subjectTerms.filter(term =>
+    unattributedTerms.includes(term),
+  );
+  const topicTerms = spokenTerms.length > 0 ? spokenTerms : subjectTerms;
+  const hintTerms = terms.filter(term => !topicTerms.includes(term));
+  return { topicTerms, hintTerms, range };
 }
 
 function planStandalone(
@@ -86,12 +96,13 @@ function promoteHints(query: RetrievalQuery): RetrievalQuery {
 }
 
 /**
- * Tries both topics together, then the follow-up's own topic, then the
- * previous topic alone, since a note rarely has the follow-up's exact words.
+ * Tries both topics together first. Failing that, "Who leads it?" keeps the
+ * previous topic, and "What about the dentist?" keeps its own.
  */
 function planFollowUp(
   queries: readonly RetrievalQuery[],
   previousQueries: readonly RetrievalQuery[],
+  hasPronoun: boolean,
 ): RetrievalQuery[] {
   const own = queries.find(query => query.range) ?? queries[0];
   if (!own) {
@@ -101,6 +112,7 @@ function planFollowUp(
     ...previous,
     hintTerms: [...own.topicTerms, ...own.hintTerms],
     range: own.range ?? previous.range,
+    isInherited: true,
   }));
   if (own.topicTerms.length === 0) {
     return inherited;
@@ -109,18 +121,31 @@ function planFollowUp(
     ...query,
     topicTerms: [...query.topicTerms, ...own.topicTerms],
     requiresAllTerms: true,
+    isInherited: false,
   }));
-  return [...combined, ...inherited];
+  return [...combined, ...(hasPronoun ? inherited : queries)];
 }
 
 function isFollowUp(question: string, context: PlanningContext): boolean {
   const hasOwnSubject = planStandalone(question, context).some(
     query => query.topicTerms.length > 0 || query.range,
   );
+  const language = detectQuestionLanguage(question, context);
   return (
     !hasOwnSubject ||
     (countWords(question) <= MAX_FOLLOW_UP_WORD_COUNT &&
-      hasBackReference(question, detectQuestionLanguage(question, context)))
+      (isContinuation(question) || hasBackReference(question, language)))
+  );
+}
+
+/** Returns the latest question that named its own topic. */
+function findAnchorQuestion(
+  previousQuestions: readonly string[],
+  context: PlanningContext,
+): string | undefined {
+  const latestFirst = [...previousQuestions].reverse();
+  return (
+    latestFirst.find(text => !isFollowUp(text, context)) ?? previousQuestions[0]
   );
 }
 
@@ -130,19 +155,17 @@ export function planQueries(
   context: PlanningContext,
 ): QueryPlan {
   const queries = planStandalone(question, context);
-  const anchor = isFollowUp(question, context)
-    ? ([...previousQuestions]
-        .reverse()
-        .find(text => !isFollowUp(text, context)) ?? previousQuestions[0])
-    : undefined;
-  if (anchor === undefined) {
+  const anchor = findAnchorQuestion(previousQuestions, context);
+  if (anchor === undefined || !isFollowUp(question, context)) {
     return { queries: queries.map(promoteHints), contextQuestions: [] };
   }
+  const anchorQueries = planStandalone(anchor, context).map(promoteHints);
+  const hasPronoun = hasBackReference(
+    question,
+    detectQuestionLanguage(question, context),
+  );
   return {
-    queries: planFollowUp(
-      queries,
-      planStandalone(anchor, context).map(promoteHints),
-    ),
+    queries: planFollowUp(queries, anchorQueries, hasPronoun),
     contextQuestions: [...new Set([anchor, ...previousQuestions.slice(-1)])],
   };
 }

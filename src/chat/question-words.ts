@@ -26,16 +26,24 @@ const FRAMING_WORDS: Record<string, string> = {
 
 /** Pronouns and adverbs that refer to the previous question, folded. */
 const REFERRING_PATTERNS: Record<string, RegExp> = {
-  en: /^(and|(what|how) about) |\b(it|its|that|this|those|they|them|their|he|him|his|she|her|else|more)\b| (there|then)$/,
-  de: /^und |\b(es|er|sie|ihn|ihm|dort|dazu|dafur|damit|davon|daruber|dabei|danach|noch|mehr)\b| das$/,
-  es: /^y |\b(eso|esto|ella|ellos|alli)\b/,
-  fr: /^et |\b(ca|cela|ils|elles)\b/,
-  it: /^e |\b(questo|quello|lui|lei|loro)\b/,
-  pt: /^e |\b(isso|ele|ela|eles)\b/,
-  ru: /^[аи] |(^| )(это|он|она|они|там)( |$)/,
+  en: /\b(it|its|that|this|those|they|them|their|he|him|his|she|her|else|more)\b| (there|then)$/,
+  de: /\b(es|er|sie|ihn|ihm|dort|dazu|dafur|damit|davon|daruber|dabei|danach|noch|mehr)\b| das$/,
+  es: /\b(eso|esto|ella|ellos|alli)\b/,
+  fr: /\b(ca|cela|ils|elles)\b/,
+  it: /\b(questo|quello|lui|lei|loro)\b/,
+  pt: /\b(isso|ele|ela|eles)\b/,
+  ru: /(^| )(это|он|она|они|там)( |$)/,
   zh: /[它他她那这呢]/,
   ja: /そ [れこの]|彼/,
 };
+
+const CONTINUATION_PATTERN =
+  /^(and|(what|how) about|und|was ist mit|y|et|e|а|и) /;
+
+const SPEAKER_PATTERNS = [
+  /^(?:what|how|why) (?:did|does|do) (?:\S+ ){1,4}?(?=(?:say|tell|think|feel|mention|suggest|propose|recommend|decide|explain|agree)\b)/i,
+  /^was (?:sagte?|denkt|dachte|meinte?) (?:\S+ ){1,3}?(?=(?:zu[mr]?|über) )/i,
+];
 
 export function getFramingTerms(language: string): Set<string> {
   return new Set(extractContentTerms(FRAMING_WORDS[language] ?? '', language));
@@ -44,4 +52,17 @@ export function getFramingTerms(language: string): Set<string> {
 export function hasBackReference(question: string, language: string): boolean {
   const pattern = REFERRING_PATTERNS[language];
   return pattern?.test(extractTerms(question).join(' ')) ?? false;
+}
+
+/** True for openings such as "And on Friday?" and "What about Anna?". */
+export function isContinuation(question: string): boolean {
+  return CONTINUATION_PATTERN.test(extractTerms(question).join(' '));
+}
+
+/** Removes "What did Anna" from "What did Anna say about the budget?". */
+export function removeSpeaker(question: string): string {
+  return SPEAKER_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, ''),
+    question,
+  );
 }

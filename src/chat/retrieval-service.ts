@@ -29,7 +29,7 @@ export interface Retrieval extends Pick<QueryPlan, 'contextQuestions'> {
 }
 
 const MAX_SOURCE_COUNT = 8;
-const MIN_COVERAGE = 0.4;
+const MIN_COVERAGE = 0.33;
 const STRONG_COVERAGE = 0.8;
 /** Bounds the index entries that one query scores. */
 const MAX_POSTING_COUNT = 25_000;
@@ -38,7 +38,10 @@ const MAX_POSTING_COUNT = 25_000;
 function selectSearchTerms(statistics: readonly TermStatistics[]): string[] {
   const terms: string[] = [];
   let postingCount = 0;
-  for (const { term, matchCount } of statistics) {
+  const rarestFirst = [...statistics].sort(
+    (first, second) => first.matchCount - second.matchCount,
+  );
+  for (const { term, matchCount } of rarestFirst) {
     if (postingCount > 0 && postingCount + matchCount > MAX_POSTING_COUNT) {
       break;
     }
@@ -48,11 +51,18 @@ function selectSearchTerms(statistics: readonly TermStatistics[]): string[] {
   return terms;
 }
 
+function getMinCoverage(query: RetrievalQuery): number {
+  if (query.requiresAllTerms) {
+    return 1;
+  }
+  return query.topicTerms.length > 0 ? MIN_COVERAGE : 0;
+}
+
 export class RetrievalService {
-  private readonly candidates: CandidateStore;
+  private readonly store: CandidateStore;
 
   constructor(private readonly config: RetrievalServiceConfig) {
-    this.candidates = new CandidateStore(config.database);
+    this.store = new CandidateStore(config.database);
   }
 
   /** Returns at most 8 chunks of at most 150 words, best first. */
@@ -78,25 +88,22 @@ export class RetrievalService {
           firstWeekday: this.config.systemInfo.firstWeekday,
         },
         languages: [
-          ...(await this.candidates.listLanguages()),
+          ...(await this.store.listLanguages()),
           localeStore.getState().language,
         ],
       },
     );
     for (const query of queries) {
       const chunks = await this.rankQuery(query);
-      const minCoverage = query.requiresAllTerms
-        ? 1
-        : query.topicTerms.length === 0
-          ? 0
-          : MIN_COVERAGE;
-      if (chunks.some(chunk => chunk.coverage >= minCoverage)) {
+      if (chunks.some(chunk => chunk.coverage >= getMinCoverage(query))) {
         const bestChunks = chunks.slice(0, MAX_SOURCE_COUNT);
         return {
-          sources: await this.candidates.listSources(
+          sources: await this.store.listSources(
             bestChunks.map(chunk => chunk.chunkKey),
           ),
-          isStrongMatch: (bestChunks[0]?.coverage ?? 0) >= STRONG_COVERAGE,
+          isStrongMatch:
+            !query.isInherited &&
+            (bestChunks[0]?.coverage ?? 0) >= STRONG_COVERAGE,
           contextQuestions,
         };
       }
@@ -105,27 +112,25 @@ export class RetrievalService {
   }
 
   private async rankQuery(query: RetrievalQuery): Promise<RankedChunk[]> {
+    const { store } = this;
     const { topicTerms, hintTerms, range } = query;
-    const statistics = await this.candidates.listTermStatistics([
-      ...new Set([...topicTerms, ...hintTerms]),
-    ]);
+    const topics = await store.listTermStatistics(topicTerms);
+    const hints = await store.listTermStatistics(
+      hintTerms.filter(term => !topicTerms.includes(term)),
+    );
+    const searchTerms = selectSearchTerms(topics.length > 0 ? topics : hints);
     const candidates: Candidate[] = [];
-    if (statistics.length > 0) {
-      const searchTerms = selectSearchTerms(statistics);
-      candidates.push(
-        ...(await this.candidates.listTextMatches(searchTerms, range)),
-      );
+    if (searchTerms.length > 0) {
+      candidates.push(...(await store.listTextMatches(searchTerms, range)));
     }
-    if (topicTerms.length > 0) {
-      candidates.push(
-        ...(await this.candidates.listTitleMatches(topicTerms, range)),
-      );
+    if (topics.length > 0) {
+      candidates.push(...(await store.listTitleMatches(searchTerms, range)));
     } else if (range) {
-      candidates.push(...(await this.candidates.listDateMatches(range)));
+      candidates.push(...(await store.listDateMatches(range)));
     }
     const candidatesByKey = new Map(
       candidates.map(candidate => [candidate.chunkKey, candidate]),
     );
-    return rankChunks([...candidatesByKey.values()], statistics, topicTerms);
+    return rankChunks([...candidatesByKey.values()], topics, hints);
   }
 }

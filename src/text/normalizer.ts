@@ -17,6 +17,7 @@ export interface Token {
 const UNSPACED_CHARACTER =
   '[\\u0E00-\\u0EFF\\u1000-\\u109F\\u1780-\\u17FF\\u3005-\\u3007\\u3040-\\u30FF' +
   '\\u3400-\\u9FFF\\uF900-\\uFAFF\\uFF66-\\uFF9D\\u{20000}-\\u{323AF}]';
+const UNSPACED_PATTERN = new RegExp(UNSPACED_CHARACTER, 'u');
 const TOKEN_PATTERN = new RegExp(
   '(?=[\\p{L}\\p{N}])' +
     `(?:(${UNSPACED_CHARACTER}[\\p{M}\\uFF9E\\uFF9F]*)` +
@@ -82,4 +83,8 @@ export function tokenizeText(text: string): Token[] {
 
 export function extractTerms(text: string): string[] {
   return tokenizeText(text).map(token => token.term);
+}
+
+export function hasUnspacedScript(text: string): boolean {
+  return UNSPACED_PATTERN.test(text);
 }

@@ -44,11 +44,17 @@ const STEMMING_RULES: StemmingRule[] = [
     maxLength: 6,
   },
   {
-    // Arabic: the attached conjunction and article, and common endings.
+    // Arabic: attached particles and pronouns, plurals and verb prefixes.
     script: /^[\u0621-\u064A\u0671-\u06D3]+$/,
-    affixes: [/^و/, /^(?:[بكف]?ال|لل)/, /(?:ها|ان|ات|ون|ين|يه)$/, /[هيا]$/],
+    affixes: [
+      /^و/,
+      /^(?:[بكف]?ال|لل|[بل])/,
+      /(?:ها|هم|ان|ات|ون|ين|وا|ه)$/,
+      /[تيا]$/,
+      /^[يت]/,
+    ],
     minLength: 3,
-    maxLength: 6,
+    maxLength: 5,
   },
   {
     // Hebrew: attached prepositions and articles, and plural endings.

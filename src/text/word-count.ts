@@ -1,5 +1,5 @@
 /** Word limits that also hold for scripts written without spaces. */
-import { tokenizeText } from './normalizer';
+import { hasUnspacedScript, tokenizeText } from './normalizer';
 
 /** Slightly under the mean Chinese word length, so limits err on the low side. */
 const UNSPACED_CHARACTERS_PER_WORD = 1.5;
@@ -41,6 +41,10 @@ function listWordBoundaries(text: string): WordBoundary[] {
 }
 
 export function countWords(text: string): number {
+  // Indexing counts every segment, and most need no tokenizing.
+  if (!hasUnspacedScript(text)) {
+    return text.match(/\S+/g)?.length ?? 0;
+  }
   return listWordBoundaries(text).at(-1)?.wordCount ?? 0;
 }
 
