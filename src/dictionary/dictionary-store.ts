@@ -1,7 +1,6 @@
 /** The user's names and terms. */
 import { AppError } from '../common/app-error';
 import { createId, getTimestamp } from '../common/records';
-import { formatNumber } from '../i18n/format';
 import type { Database } from '../storage/database';
 import { insertRows, type SqlExecutor } from '../storage/sql-executor';
 import { foldText } from '../text/normalizer';
@@ -51,7 +50,7 @@ async function assertBelowTermLimit(executor: SqlExecutor): Promise<void> {
   );
   if ((row?.termCount ?? 0) >= MAX_TERM_COUNT) {
     throw new TermFieldError('term', 'dictionary.error.full', {
-      limit: formatNumber(MAX_TERM_COUNT),
+      limit: MAX_TERM_COUNT,
     });
   }
 }
