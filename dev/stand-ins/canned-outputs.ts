@@ -48,9 +48,11 @@ function selectSentences(
     const termCount = new Set(extractContentTerms(sentence, language)).size;
     return termCount + (DECISION_PATTERN.test(sentence) ? DECISION_SCORE : 0);
   }
-  const bestSentences = [...sentences]
-    .sort((a, b) => scoreSentence(b) - scoreSentence(a))
-    .slice(0, count);
+  const bestSentences = sentences
+    .map(text => ({ text, score: scoreSentence(text) }))
+    .sort((a, b) => b.score - a.score)
+    .slice(0, count)
+    .map(({ text }) => text);
   return sentences.filter(sentence => bestSentences.includes(sentence));
 }
 

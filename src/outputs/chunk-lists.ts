@@ -116,7 +116,7 @@ export async function mergePoints(
   const mergedPoints = removeRepeats(mergedGroups.flat(), session.language);
   if (mergedPoints.length >= points.length) {
     throw new Error(
-      `sourceTokenBudget=${session.getSourceTokenBudget()} is too small to merge pointCount=${points.length}`,
+      `contextTokenCount is too small to merge any of pointCount=${points.length}`,
     );
   }
   return sortByPosition(mergedPoints);

@@ -29,11 +29,11 @@ export async function writeCustomOutput(
   passages: readonly Passage[],
   instruction: string,
 ): Promise<OutputContent | null> {
-  const [instructionTokenCount = 0] = await session.countTokens([instruction]);
-  const tokenBudget = session.getSourceTokenBudget() - instructionTokenCount;
+  let prompt = buildCustomPrompt(instruction);
+  const mergePrompt = buildCustomMergePrompt(instruction);
+  const tokenBudget = await session.measureSourceBudget([prompt, mergePrompt]);
   const chunks = await session.splitIntoChunks(passages, tokenBudget);
   let sourceTexts = chunks.map(joinPassages);
-  let prompt = buildCustomPrompt(instruction);
 
   while (true) {
     const results = await session.mapWithProgress(
@@ -58,6 +58,6 @@ export async function writeCustomOutput(
       return buildTextContent(results.join('\n\n'));
     }
     sourceTexts = groups.map(formatLines);
-    prompt = buildCustomMergePrompt(instruction);
+    prompt = mergePrompt;
   }
 }

@@ -39,16 +39,15 @@ export class EvidenceIndex {
   /** Returns null when the passages do not support `statement`. */
   findEvidence(statement: string): Evidence | null {
     const terms = [...new Set(extractContentTerms(statement, this.language))];
+    const termScores = terms.map(term => this.scorePassages(term));
     const best = findMaximum([...this.passages.entries()], ([index]) =>
-      sumScores(terms, term => this.scoreTerm(term, index)),
+      sumScores(termScores, scores => scores.get(index) ?? 0),
     );
     if (!best || terms.length === 0) {
       return null;
     }
     const [index, passage] = best;
-    const matchCount = terms.filter(
-      term => this.scoreTerm(term, index) > 0,
-    ).length;
+    const matchCount = termScores.filter(scores => scores.has(index)).length;
     const isSupported =
       matchCount >= Math.min(MIN_MATCH_COUNT, terms.length) &&
       matchCount >= MIN_COVERAGE * terms.length &&
@@ -58,18 +57,19 @@ export class EvidenceIndex {
       : null;
   }
 
-  /** Rare terms weigh more, and a term counts less the further away it is. */
-  private scoreTerm(term: string, centerIndex: number): number {
+  /** Scores each passage index near `term` by distance and the term's rarity. */
+  private scorePassages(term: string): Map<number, number> {
     const indexes = this.indexesByTerm.get(term) ?? [];
-    const distance = indexes.reduce(
-      (minimum, index) => Math.min(minimum, Math.abs(index - centerIndex)),
-      Infinity,
-    );
-    if (distance > WINDOW_RADIUS) {
-      return 0;
-    }
     const weight = Math.log(1 + this.passages.length / indexes.length);
-    return weight * DISTANCE_DECAY ** distance;
+    const scores = new Map<number, number>();
+    // Descending, so that the nearest occurrence sets the score last.
+    for (let distance = WINDOW_RADIUS; distance >= 0; distance -= 1) {
+      const score = weight * DISTANCE_DECAY ** distance;
+      for (const index of indexes) {
+        scores.set(index - distance, score).set(index + distance, score);
+      }
+    }
+    return scores;
   }
 
   /** A name may be introduced long before; a number belongs to its sentence. */

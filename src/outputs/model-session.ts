@@ -7,7 +7,7 @@ import type { OutputProgress } from './output-progress';
 import { chunkPassages } from './passage-chunks';
 import {
   buildUserMessage,
-  MAX_RESPONSE_TOKEN_COUNT,
+  FIXED_PROMPTS,
   SYSTEM_MESSAGE,
   type Prompt,
 } from './prompts';
@@ -15,8 +15,8 @@ import { formatStreamingList, type ModelResponse } from './response-parser';
 import type { StepCache } from './step-cache';
 import type { ListKind, Passage } from './types';
 
-/** Covers the chat template, the system message and any fixed instruction. */
-const PROMPT_OVERHEAD_TOKEN_COUNT = 320;
+/** Covers the chat template's markup and the response prefix. */
+const TEMPLATE_TOKEN_COUNT = 64;
 const ATTEMPTS_PER_REQUEST = 2;
 /** Qwen3's recommended value with thinking off. */
 const SAMPLING_TEMPERATURE = 0.7;
@@ -53,26 +53,32 @@ export class ModelSession {
     this.language = config.language;
   }
 
-  /** The most source tokens that fit beside any prompt and its response. */
-  getSourceTokenBudget(): number {
+  /** Returns the most source tokens that fit beside each of `prompts`. */
+  async measureSourceBudget(prompts: readonly Prompt[]): Promise<number> {
+    const tokenCounts = await this.countTokens(
+      prompts.map(
+        ({ instruction }) =>
+          SYSTEM_MESSAGE + buildUserMessage('', instruction, this.language),
+      ),
+    );
+    const reservedCounts = prompts.map(
+      ({ maxTokenCount }, index) =>
+        TEMPLATE_TOKEN_COUNT + (tokenCounts[index] ?? 0) + maxTokenCount,
+    );
     return (
-      this.config.generator.contextTokenCount -
-      PROMPT_OVERHEAD_TOKEN_COUNT -
-      MAX_RESPONSE_TOKEN_COUNT
+      this.config.generator.contextTokenCount - Math.max(...reservedCounts)
     );
   }
 
-  countTokens(texts: string[]): Promise<number[]> {
-    const { job, generator } = this.config;
-    return job.runStep(() => generator.countTokens(texts));
-  }
-
-  splitIntoChunks(
+  /** By default a chunk suits every fixed prompt, so all kinds split alike. */
+  async splitIntoChunks(
     passages: readonly Passage[],
-    maxTokenCount = this.getSourceTokenBudget(),
+    maxTokenCount?: number,
   ): Promise<Passage[][]> {
-    return chunkPassages(passages, maxTokenCount, texts =>
-      this.countTokens(texts),
+    return chunkPassages(
+      passages,
+      maxTokenCount ?? (await this.measureSourceBudget(FIXED_PROMPTS)),
+      texts => this.countTokens(texts),
     );
   }
 
@@ -126,6 +132,11 @@ export class ModelSession {
       }
     }
     return null;
+  }
+
+  private countTokens(texts: string[]): Promise<number[]> {
+    const { job, generator } = this.config;
+    return job.runStep(() => generator.countTokens(texts));
   }
 
   private async generateResponse(

@@ -11,6 +11,7 @@ export interface CapitalizedWord {
 }
 
 const NAME_LIKE_STOP_TERMS = ['will', 'may', 'don'];
+const NON_NAME_PATTERN = /^(?:[AP]M|Alright)$/;
 const CLAUSE_START_PATTERN = /(?:^|[:"“„«(–—])[^\p{L}\p{N}]*$/u;
 
 // What follows a person's name at the start of an English sentence.
@@ -41,7 +42,11 @@ function listInSentence(sentence: string, language: string): CapitalizedWord[] {
   const stopTerms = getStopTerms(language);
   return tokenizeText(sentence).flatMap(({ term, start, end }) => {
     const word = sentence.slice(start, end);
-    if (word.length < 2 || !/\p{Lu}/u.test(word) || /^[AP]M$/.test(word)) {
+    if (
+      word.length < 2 ||
+      !/\p{Lu}/u.test(word) ||
+      NON_NAME_PATTERN.test(word)
+    ) {
       return [];
     }
     const textBefore = sentence.slice(0, start);

@@ -123,6 +123,16 @@ describe('a short note', () => {
     expect(pieces).toMatchObject([{ text: TEXTS.join(' '), isVerbatim: true }]);
   });
 
+  test('lets a rewrite drop an ordinary word that starts a segment', async () => {
+    const { service, generator, noteId } = await createFixture([
+      'So, well, the hinge of the garden door',
+      'Well, is loose.',
+    ]);
+    generator.createResponse = () => 'The hinge of the garden door is loose.';
+    const { pieces } = await service.generateOutput(noteId, 'polished');
+    expect(pieces).toMatchObject([{ isVerbatim: false }]);
+  });
+
   test('quotes a marked passage that the model ignores', async () => {
     const { service, generator, marks, noteId } = await createFixture([
       ...TEXTS,

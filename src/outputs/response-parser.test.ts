@@ -51,6 +51,13 @@ describe('parseItems', () => {
     ).toHaveLength(1);
   });
 
+  test('ends a rambling item on its last whole sentence', () => {
+    const text = `- Send it. ${'and so on '.repeat(30)}`;
+    expect(parseItems({ text, finishReason: 'stop' })).toMatchObject([
+      { text: 'Send it.' },
+    ]);
+  });
+
   test('returns only trimmed single lines', () => {
     fc.assert(
       fc.property(noiseArbitrary, text => {

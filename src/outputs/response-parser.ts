@@ -42,7 +42,17 @@ function parseField(fields: readonly string[], label: string): string | null {
   return value && hasWords(value) ? value : null;
 }
 
-/** Ignores lines without a bullet, and an item that a limit cut short. */
+/** The grammar ends an overlong item wherever it is, even inside a word. */
+function shortenItem(text: string): string {
+  const characters = [...text];
+  if (characters.length < MAX_ITEM_LENGTH) {
+    return text;
+  }
+  const prefix = characters.slice(0, MAX_ITEM_LENGTH).join('');
+  return removeIncompleteSentence(prefix) || `${prefix.replace(/ \S*$/, '')}…`;
+}
+
+/** Ignores lines without a bullet, and an item that the token limit cut short. */
 export function parseItems({
   text,
   finishReason,
@@ -58,14 +68,12 @@ export function parseItems({
         .split('|')
         .map(field => field.trim());
       return {
-        text: itemText,
+        text: shortenItem(itemText),
         owner: parseField(fields, 'Owner:'),
         date: parseField(fields, 'Due:'),
       };
     })
-    .filter(
-      item => hasWords(item.text) && [...item.text].length < MAX_ITEM_LENGTH,
-    );
+    .filter(item => hasWords(item.text));
 }
 
 /** Returns the lines that are prose, without headings or Markdown marks. */

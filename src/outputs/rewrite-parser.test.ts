@@ -12,7 +12,7 @@ function parseText(text, overrides = {}, finishReason = 'stop') {
       sourceText: SOURCE_TEXT,
       kind: 'polished',
       language: 'en',
-      knownNames: new Set(['priya']),
+      knownNames: new Set(['anna', 'priya']),
       ...overrides,
     },
   );

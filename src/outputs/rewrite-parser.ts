@@ -5,13 +5,13 @@ import { removeDisfluencies } from './disfluencies';
 import { listCapitalizedWords } from './names';
 import { parseLines, type ModelResponse } from './response-parser';
 import type { RewriteKind } from './types';
-import { Vocabulary } from './vocabulary';
+import { extractValues, Vocabulary } from './vocabulary';
 
 export interface RewriteSource {
   sourceText: string;
   kind: RewriteKind;
   language: string;
-  /** Names seen so far in the note. They identify one that starts a sentence. */
+  /** The note's names up to and including this piece. A rewrite must keep them. */
   knownNames: ReadonlySet<string>;
 }
 
@@ -67,11 +67,13 @@ export function parseRewrite(
   );
   const rewrite = new Vocabulary(text, language);
 
-  const losesFact =
-    !rewrite.hasAllFacts(fluentSourceText) ||
-    listCapitalizedWords(sourceText, language).some(
-      ({ term }) => knownNames.has(term) && !rewrite.hasFact(term),
-    );
+  const requiredFacts = [
+    ...extractValues(fluentSourceText, language),
+    ...listCapitalizedWords(fluentSourceText, language)
+      .map(word => word.term)
+      .filter(term => knownNames.has(term)),
+  ];
+  const losesFact = requiredFacts.some(fact => !rewrite.hasFact(fact));
   // Polished adds no words, so any new capitalized word counts as a name.
   const addsFact =
     !source.hasAllFacts(text) ||

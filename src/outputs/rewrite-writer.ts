@@ -11,6 +11,23 @@ import type { OutputContent, Passage, RewriteKind } from './types';
 /** Small models start to summarize when they see more than this at once. */
 const MAX_PIECE_TOKEN_COUNT = 220;
 
+/**
+ * A segment can start with a capital in mid-sentence. Such a word counts as a
+ * name only if the note never has it in lowercase.
+ */
+function listNames(
+  chunk: readonly Passage[],
+  noteText: string,
+  language: string,
+): string[] {
+  return [
+    ...chunk.flatMap(passage => extractNames(passage.text, language)),
+    ...extractNames(joinPassages(chunk), language).filter(
+      name => !new RegExp(` ${name}[ .,?!]`).test(noteText),
+    ),
+  ];
+}
+
 export async function writeRewrite(
   session: ModelSession,
   passages: readonly Passage[],
@@ -18,16 +35,14 @@ export async function writeRewrite(
 ): Promise<OutputContent | null> {
   const { language } = session;
   const chunks = await session.splitIntoChunks(passages, MAX_PIECE_TOKEN_COUNT);
-  const sourcePieces = chunks.flatMap(chunk =>
-    chunk[0] ? [{ ...chunk[0], text: joinPassages(chunk) }] : [],
-  );
+  const noteText = joinPassages(passages);
   const knownNames = new Set<string>();
   const finishedTexts: string[] = [];
   let hasResponse = false;
 
-  const pieces = await session.mapWithProgress(sourcePieces, 1, async piece => {
-    const sourceText = piece.text;
-    extractNames(sourceText, language).forEach(name => knownNames.add(name));
+  const pieces = await session.mapWithProgress(chunks, 1, async chunk => {
+    const sourceText = joinPassages(chunk);
+    listNames(chunk, noteText, language).forEach(name => knownNames.add(name));
     const rewrittenText = await session.requestResult({
       sourceText,
       prompt: PROMPTS[kind],
@@ -45,7 +60,8 @@ export async function writeRewrite(
     const text = rewrittenText ?? sourceText;
     finishedTexts.push(text);
     session.reportPieces([...finishedTexts]);
-    return { ...piece, text, isVerbatim: rewrittenText === null };
+    const { startMs = 0, segmentIndex = 0 } = chunk[0] ?? {};
+    return { text, startMs, segmentIndex, isVerbatim: rewrittenText === null };
   });
   return hasResponse ? buildRewriteContent(pieces) : null;
 }

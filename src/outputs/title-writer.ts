@@ -5,7 +5,7 @@ import { joinPassages, sampleEvenly } from './passage-chunks';
 import { PROMPTS } from './prompts';
 import { parseGeneratedTitle } from './response-parser';
 import type { OutputContent, Passage } from './types';
-import { extractFacts, Vocabulary } from './vocabulary';
+import { extractValues, Vocabulary } from './vocabulary';
 
 const EXCERPT_COUNT = 8;
 const EXCERPT_TOKEN_COUNT = 110;
@@ -35,8 +35,8 @@ export async function writeTitle(
     parseResponse: response => {
       const title = parseGeneratedTitle(response.text);
       // Title case makes every word look like a name, so only numbers are checked.
-      const hasInventedNumber = extractFacts(title, session.language).some(
-        fact => typeof fact === 'number' && !vocabulary.hasFact(fact),
+      const hasInventedNumber = extractValues(title, session.language).some(
+        value => !vocabulary.hasFact(value),
       );
       return vocabulary.sharesContent(title, MIN_COVERAGE) && !hasInventedNumber
         ? buildTextContent(title)

@@ -10,11 +10,19 @@ export type Fact = string | number;
 
 const UNINFLECTED_NAME_LANGUAGES = ['en', 'es', 'fr', 'it', 'nl', 'pt'];
 
-export function extractFacts(text: string, language: string): Fact[] {
-  const values = extractNumbers(text, language)
+export function extractValues(text: string, language: string): number[] {
+  return extractNumbers(text, language)
     .filter(mention => !mention.isAmbiguous)
     .map(mention => mention.value);
-  return [...new Set([...extractNames(text, language), ...values])];
+}
+
+export function extractFacts(text: string, language: string): Fact[] {
+  return [
+    ...new Set([
+      ...extractNames(text, language),
+      ...extractValues(text, language),
+    ]),
+  ];
 }
 
 export class Vocabulary {
