@@ -137,14 +137,16 @@ export class BackupService {
       passphrase,
     ).catch(ignoreCancellation);
     if (summary) {
-      await this.discardSelectedFile();
+      await this.removeSelectedFile();
     }
     return summary;
   }
 
+  /** Has no effect while an operation runs, since it may be reading the file. */
   async discardSelectedFile(): Promise<void> {
-    this.state.setState({ selectedFileName: null });
-    await this.config.device.fileSystem.removePath(this.selectedFilePath);
+    if (this.state.getState().phase === 'idle') {
+      await this.removeSelectedFile();
+    }
   }
 
   /** Notes that a restore has already added stay in the notebook. */
@@ -152,16 +154,21 @@ export class BackupService {
     this.controller.abort();
   }
 
+  private async removeSelectedFile(): Promise<void> {
+    this.state.setState({ selectedFileName: null });
+    await this.config.device.fileSystem.removePath(this.selectedFilePath);
+  }
+
   private async copySelectedFile(file: ExternalFile): Promise<void> {
     const { device } = this.config;
-    await this.discardSelectedFile();
+    await this.removeSelectedFile();
     try {
       await assertFreeSpace(device.fileSystem, file.sizeBytes ?? 0);
       await file.copyToPath(this.selectedFilePath);
       await listBackupEntries(device, this.selectedFilePath);
       this.state.setState({ selectedFileName: file.name });
     } catch (error) {
-      await this.discardSelectedFile();
+      await this.removeSelectedFile();
       throw error;
     }
   }

@@ -1,6 +1,7 @@
 /** Writes one archive. Text is staged a note at a time, and audio is read in place. */
 import { resolveDataPath } from '../audio/audio-paths';
 import { ConversationStore } from '../chat/conversation-store';
+import { AbortError } from '../common/abort';
 import { AppError } from '../common/app-error';
 import { createId, getTimestamp } from '../common/records';
 import { renderMarkdown } from '../export/markdown-renderer';
@@ -78,7 +79,9 @@ export class BackupWriter {
       await binaryFiles.renameFile(partialPath, destinationPath);
     } catch (error) {
       // The libraries have no error code for a full disk.
-      await assertFreeSpace(fileSystem, 0);
+      if (!(error instanceof AppError || error instanceof AbortError)) {
+        await assertFreeSpace(fileSystem, 0);
+      }
       throw error;
     } finally {
       await fileSystem.removePath(this.stagingDirectory);

@@ -1,5 +1,4 @@
 import type { ErrorHandler } from '../common/app-error';
-import type { Archiver } from '../device/archiver';
 import type { Device } from '../device/device';
 import type { SettingsStore } from '../settings/settings-store';
 import type { Database } from '../storage/database';
@@ -7,8 +6,8 @@ import type { Database } from '../storage/database';
 export interface BackupConfig {
   device: Pick<
     Device,
-    'fileSystem' | 'binaryFiles' | 'filePicker' | 'backgroundTasks'
-  > & { archiver: Archiver };
+    'fileSystem' | 'binaryFiles' | 'filePicker' | 'backgroundTasks' | 'archiver'
+  >;
   database: Database;
   settings: SettingsStore;
   /** Resolves once nothing reads or writes the note, which is then replaced. */
