@@ -25,3 +25,14 @@ export function describeError(
 
 /** Receives failures of work that no caller is awaiting. */
 export type ErrorHandler = (error: unknown) => void;
+
+/** A rejected input. A form shows the message beside `field`. */
+export class FieldError extends AppError {
+  constructor(
+    readonly field: string,
+    textKey: TextKey,
+    textParams?: TextParams,
+  ) {
+    super(textKey, textParams);
+  }
+}

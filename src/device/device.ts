@@ -1,5 +1,6 @@
 /** Everything the app needs from its host. Each entry point builds one. */
 import type { ComponentType } from 'react';
+import type { Archiver } from './archiver';
 import type { AudioCodec } from './audio-codec';
 import type { BinaryFiles, FileSystem } from './file-system';
 import type { Generator } from './generator';
@@ -19,6 +20,7 @@ export interface Device {
   keyValueStore: KeyValueStore;
   fileSystem: FileSystem;
   binaryFiles: BinaryFiles;
+  archiver: Archiver;
   networkGate: NetworkGate;
   rangeDownloader: RangeDownloader;
   modelCatalog: ModelCatalog;

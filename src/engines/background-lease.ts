@@ -11,7 +11,7 @@ export interface BackgroundLeaseConfig {
   backgroundTasks: BackgroundTasks;
   kind: BackgroundTaskRequest['kind'];
   /** Called when the system grants or ends the task. */
-  onChange(): void;
+  onChange?(): void;
   onError: ErrorHandler;
 }
 
@@ -35,10 +35,10 @@ export class BackgroundLease {
           title: getText(`background.${kind}`),
           onExpire: () => {
             this.task = null;
-            onChange();
+            onChange?.();
           },
         });
-        onChange();
+        onChange?.();
       })
       .catch(onError);
   }

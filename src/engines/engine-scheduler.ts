@@ -152,7 +152,9 @@ export class EngineScheduler {
     }
     this.engineUser = new AbortController();
     try {
-      await this.modelLoader.unloadModels(this.jobs[0]?.modelKind);
+      await this.modelLoader.unloadModels(
+        this.jobs.find(job => !job.signal.aborted)?.modelKind,
+      );
     } finally {
       this.engineUser = null;
       this.stateChanges.emitEvent();

@@ -33,10 +33,14 @@ export function formatDate(
   return formatter.format(date);
 }
 
-export function formatNumber(value: number, maximumFractionDigits = 0): string {
+function formatNumber(value: number, maximumFractionDigits = 0): string {
   return value.toLocaleString(localeStore.getState().formatLocale, {
     maximumFractionDigits,
   });
+}
+
+export function formatRate(rate: number): string {
+  return `${formatNumber(rate, 2)}×`;
 }
 
 export function formatBytes(bytes: number): string {

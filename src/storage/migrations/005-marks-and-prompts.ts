@@ -17,4 +17,6 @@ export const marksAndPromptsMigration: Migration = [
     noteId TEXT PRIMARY KEY NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
     levels TEXT NOT NULL
   )`,
+  `CREATE INDEX uncompressed_recordings ON notes (createdAt)
+    WHERE status = 'transcribed' AND source = 'record' AND audioPath GLOB '*.wav'`,
 ];

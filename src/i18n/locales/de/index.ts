@@ -1,8 +1,10 @@
 import { ask } from './ask';
 import { backup } from './backup';
+import { chat } from './chat';
 import { common } from './common';
 import { dictionary } from './dictionary';
 import { home } from './home';
+import { lists } from './lists';
 import { models } from './models';
 import { note } from './note';
 import { outputs } from './outputs';
@@ -12,9 +14,11 @@ import { settings } from './settings';
 export const de = {
   ...ask,
   ...backup,
+  ...chat,
   ...common,
   ...dictionary,
   ...home,
+  ...lists,
   ...models,
   ...note,
   ...outputs,

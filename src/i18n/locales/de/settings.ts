@@ -1,1 +1,94 @@
-export const settings = {};
+export const settings = {
+  'settings.title': 'Einstellungen',
+  'settings.section.transcription': 'Transkription',
+  'settings.section.readAloud': 'Vorlesen',
+  'settings.section.appearance': 'Darstellung',
+  'settings.section.backup': 'Sicherung',
+  'settings.section.storage': 'Speicher',
+  'settings.section.models': 'Modelle',
+  'settings.language': 'Sprache der Aufnahmen',
+  'settings.live': 'Schon beim Aufnehmen transkribieren',
+  'settings.live.hint':
+    'Zeigt deine Worte live, sodass das Transkript beim Stoppen fertig ist.',
+  'settings.autoTitle': 'Automatischer Titel',
+  'settings.autoTitle.hint':
+    'Benennt jede Notiz nach ihrem Inhalt. Eigene Titel bleiben.',
+  'settings.voice': 'Stimme',
+  'settings.voice.automatic': 'Automatisch',
+  'settings.voice.hint': 'Eine Offline-Stimme in der Sprache der Notiz',
+  'settings.rate': 'Sprechtempo',
+  'settings.sample': 'Hörprobe abspielen',
+  'settings.sample.text': 'So liest Sayleaf deine Notizen vor.',
+  'settings.theme': 'Design',
+  'settings.theme.system': 'System',
+  'settings.theme.light': 'Hell',
+  'settings.theme.dark': 'Dunkel',
+  'settings.interface': 'Sprache der App',
+  'settings.interface.system': 'System',
+  'settings.interface.en': 'English',
+  'settings.interface.de': 'Deutsch',
+  'settings.storage.used': 'Belegter Speicher: {size}',
+  'settings.storage.parts': 'Audio {audio} · Text {text} · Modelle {models}',
+  'settings.storage.free.hint':
+    'Sieh Notizen nach Größe und entferne Aufnahmen, die du nicht mehr brauchst.',
+  'settings.reset': 'Neu anfangen',
+  'settings.reset.hint': 'Entfernt alles außer den Modellen.',
+  'settings.deleteAll': 'Alle Daten löschen',
+  'settings.deleteAll.title': 'Alle Daten löschen?',
+  'settings.deleteAll.message':
+    'Alle Notizen, Aufnahmen, Unterhaltungen, Begriffe, Prompts und Einstellungen werden von diesem Gerät gelöscht. Das lässt sich nicht rückgängig machen.',
+  'settings.deleteAll.done': 'Alle Daten gelöscht',
+  'settings.error.backupRunning':
+    'Warte, bis die Sicherung oder Wiederherstellung fertig ist.',
+  'settings.models.stt': 'Spracherkennung',
+  'settings.models.llm': 'Sprachmodell',
+  'settings.models.absent': 'Nicht geladen',
+  'settings.models.change': 'Modelle wechseln',
+  'settings.models.change.hint': 'Wähle zwischen Leicht und Standard.',
+  'settings.models.redownload': 'Erneut laden',
+  'settings.models.redownload.hint':
+    'Die jetzigen Modelle bleiben nutzbar, bis die neuen geprüft sind.',
+  'storage.title': 'Speicher freigeben',
+  'storage.empty': 'Keine Aufnahmen gespeichert',
+  'storage.empty.hint':
+    'Notizen mit Aufnahme erscheinen hier, die größten zuerst.',
+  'storage.remove': 'Audio entfernen, Text behalten',
+  'storage.remove.title': 'Diese Aufnahme entfernen?',
+  'storage.remove.message':
+    'Das gibt {size} frei. Der Text von „{title}“ bleibt, lässt sich aber nicht mehr abspielen oder neu transkribieren.',
+  'storage.remove.confirm': 'Audio entfernen',
+  'about.title': 'Über Sayleaf',
+  'about.version': 'Version {version}',
+  'about.licenses': 'Lizenzen',
+  'settings.backup.create': 'Sichern',
+  'settings.backup.create.hint':
+    'Deine Notizen sind nicht im Backup deines Geräts. Sichere sie in einer verschlüsselten Datei.',
+  'settings.backup.create.message':
+    'Die Datei öffnet sich nur mit dieser Passphrase. Wenn du sie vergisst, kann niemand sie wiederherstellen.',
+  'settings.backup.create.confirm': 'Sicherung erstellen',
+  'settings.backup.restore': 'Sicherung wiederherstellen',
+  'settings.backup.restore.hint':
+    'Fügt ihre Notizen hinzu. Neueres wird nie überschrieben.',
+  'settings.backup.restore.confirm': 'Wiederherstellen',
+  'settings.backup.passphrase': 'Passphrase',
+  'settings.backup.confirmation': 'Passphrase wiederholen',
+  'settings.backup.error.tooShort':
+    'Verwende mindestens {limit} Zeichen, am besten mehrere Wörter.',
+  'settings.backup.error.mismatch': 'Die beiden Passphrasen sind verschieden.',
+  'settings.backup.phase.collecting': 'Notizen werden gesammelt …',
+  'settings.backup.phase.encrypting': 'Wird verschlüsselt …',
+  'settings.backup.phase.saving': 'Datei wird gespeichert …',
+  'settings.backup.phase.opening': 'Sicherung wird geöffnet …',
+  'settings.backup.phase.decrypting': 'Wird entschlüsselt …',
+  'settings.backup.phase.verifying': 'Sicherung wird geprüft …',
+  'settings.backup.phase.restoring': 'Notizen werden wiederhergestellt …',
+  'settings.backup.saved': 'Sicherung gespeichert',
+  'settings.backup.saved.message': 'Notizen: {noteCount} · Größe: {size}',
+  'settings.backup.missingAudio':
+    'Nur als Text gesichert, weil die Aufnahme fehlte: {missingAudioCount}',
+  'settings.backup.restored': 'Sicherung wiederhergestellt',
+  'settings.backup.restored.message':
+    'Neue Notizen: {addedNoteCount} · Aktualisiert: {updatedNoteCount} · Schon vorhanden: {keptNoteCount}',
+  'settings.backup.omittedTerms':
+    'Ausgelassene Begriffe, weil das Wörterbuch voll ist: {omittedTermCount}',
+};

@@ -1,1 +1,31 @@
-export const home = {};
+export const home = {
+  'import.defaultTitle': 'Imported audio',
+  'import.error.unreadable': "This file can't be read.",
+  'import.error.tooLarge': "Files over 4 GB can't be imported.",
+  'import.error.tooLong': "Audio longer than 12 hours can't be imported.",
+  'home.empty': 'No notes yet — tap the mic to record or import audio.',
+  'home.group.today': 'Today',
+  'home.group.yesterday': 'Yesterday',
+  'home.group.thisWeek': 'This week',
+  'home.import': 'Import audio',
+  'home.menu': 'Menu',
+  'home.models.downloading': 'Downloading the models: {percent}%',
+  'home.models.missing':
+    'You can record now. Transcripts and answers need a one-time download.',
+  'home.record': 'Record',
+  'home.search': 'Search notes',
+  'home.search.clear': 'Clear search',
+  'home.search.empty': 'No matching notes',
+  'home.search.emptyHint': 'Try fewer words, or just the start of a word.',
+  'home.select': 'Select',
+  'home.selected': '{count} selected',
+  'home.status.listening': 'Listening',
+  'home.status.ready': 'Ready',
+  'home.status.setup': 'No models',
+  'home.status.working': 'Working',
+  'import.progress': 'Importing… {count} left',
+  'queue.title': 'Queue',
+  'queue.empty': 'Nothing is waiting',
+  'queue.empty.hint':
+    'New recordings and imports appear here until they are transcribed.',
+};

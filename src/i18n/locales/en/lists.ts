@@ -1,0 +1,22 @@
+export const lists = {
+  'entry.delete.title': 'Delete “{name}”?',
+  'dictionary.title': 'Dictionary',
+  'dictionary.add': 'Add term',
+  'dictionary.edit': 'Edit term',
+  'dictionary.empty': 'No terms yet',
+  'dictionary.empty.hint':
+    'Add names and special words, and new transcripts spell them your way.',
+  'dictionary.field.term': 'Name or term',
+  'dictionary.field.soundsLike': 'Sounds like (optional)',
+  'dictionary.soundsLike': 'Sounds like “{soundsLike}”',
+  'dictionary.delete.message': 'Existing transcripts stay as they are.',
+  'prompts.title': 'Your prompts',
+  'prompts.add': 'Add prompt',
+  'prompts.edit': 'Edit prompt',
+  'prompts.empty': 'No prompts yet',
+  'prompts.empty.hint': 'Each prompt you save becomes a tab on every note.',
+  'prompts.field.name': 'Tab name',
+  'prompts.field.instruction': 'Instruction',
+  'prompts.example': 'List the questions that were left open.',
+  'prompts.delete.message': 'What it wrote for your notes is deleted too.',
+};
