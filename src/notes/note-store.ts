@@ -130,16 +130,38 @@ export class NoteStore {
     });
   }
 
-  async deleteNotes(noteIds: readonly string[]): Promise<void> {
-    await this.database.runTransaction(
+  /** Returns the audio path that the transcribed note no longer references. */
+  detachAudio(noteId: string): Promise<string> {
+    return this.database.runTransaction([['notes']], async transaction => {
+      const [row] = await transaction.executeSql<Pick<Note, 'audioPath'>>(
+        "SELECT audioPath FROM notes WHERE id = ? AND status = 'transcribed'",
+        [noteId],
+      );
+      if (!row) {
+        throw new AppError('note.error.notTranscribed');
+      }
+      await updateNoteRow(transaction, noteId, { audioPath: '' });
+      return row.audioPath;
+    });
+  }
+
+  /** Returns the audio paths that the deleted notes referenced. */
+  async deleteNotes(noteIds: readonly string[]): Promise<string[]> {
+    const rows = await this.database.runTransaction(
       [['notes'], ['messages']],
       async transaction => {
+        const audioRows = await transaction.executeSql<Pick<Note, 'audioPath'>>(
+          'SELECT audioPath FROM notes WHERE id IN (SELECT value FROM json_each(?))',
+          [JSON.stringify(noteIds)],
+        );
         for (const noteId of noteIds) {
           await deleteIndexedNote(transaction, noteId);
         }
+        return audioRows;
       },
     );
     await this.database.purgeDeletedData();
+    return rows.map(row => row.audioPath);
   }
 
   private async selectListItems(

@@ -1,0 +1,136 @@
+/** Plays one note at a time. Commands run in order. */
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../common/app-error';
+import { SerialQueue } from '../common/serial-queue';
+import { SECOND_MS } from '../common/units';
+import type { Device } from '../device/device';
+import type { PlayerStatus } from '../device/player';
+import type { NoteStore } from '../notes/note-store';
+import type { AudioFocus, AudioFocusHolder } from './audio-focus';
+import { resolveDataPath } from './audio-paths';
+
+/** Play starts again from 0 when the position is this close to the end. */
+const END_TOLERANCE_MS = 300;
+
+export interface PlaybackState extends PlayerStatus {
+  noteId: string | null;
+  rate: number;
+}
+
+export interface PlaybackServiceConfig {
+  device: Pick<Device, 'player' | 'fileSystem'>;
+  notes: NoteStore;
+  audioFocus: AudioFocus;
+}
+
+export class PlaybackService {
+  readonly state = createStore<PlaybackState>(() => ({
+    noteId: null,
+    isPlaying: false,
+    positionMs: 0,
+    rate: 1,
+  }));
+  /** The track loads at the first Play, so browsing takes no audio focus. */
+  private isTrackLoaded = false;
+  private readonly commands = new SerialQueue();
+  // Unloading also removes the lock screen's Play button during a recording.
+  private readonly focusHolder: AudioFocusHolder = {
+    onFocusLoss: () => this.commands.runTask(() => this.unloadTrack()),
+  };
+
+  constructor(private readonly config: PlaybackServiceConfig) {
+    config.device.player.addStatusListener(status => {
+      if (this.isTrackLoaded) {
+        this.state.setState(status);
+      }
+    });
+  }
+
+  /** Plays from `positionMs`, or from the note's current position. */
+  playNote(noteId: string, positionMs?: number): Promise<void> {
+    const { device, notes, audioFocus } = this.config;
+    return this.commands.runTask(async () => {
+      const note = await notes.getNote(noteId);
+      if (note.audioPath === '') {
+        throw new AppError('error.audioRemoved');
+      }
+      await this.selectNote(noteId);
+      const durationMs = note.durationSec * SECOND_MS;
+      const requestedMs = positionMs ?? this.state.getState().positionMs;
+      const startMs =
+        requestedMs < durationMs - END_TOLERANCE_MS ? requestedMs : 0;
+
+      await audioFocus.acquireFocus(this.focusHolder);
+      try {
+        if (!this.isTrackLoaded) {
+          const path = resolveDataPath(device.fileSystem, note.audioPath);
+          await device.player.loadTrack({
+            path,
+            title: note.title,
+            durationMs,
+          });
+          await device.player.setPlaybackRate(this.state.getState().rate);
+          this.isTrackLoaded = true;
+        }
+        await device.player.seekToPosition(startMs);
+        await device.player.startPlayback();
+      } catch (error) {
+        await this.unloadTrack();
+        throw error;
+      }
+    });
+  }
+
+  pausePlayback(): Promise<void> {
+    return this.commands.runTask(async () => {
+      if (this.isTrackLoaded) {
+        await this.config.device.player.pausePlayback();
+      }
+    });
+  }
+
+  /** Moves the position without starting or pausing playback. */
+  seekNote(noteId: string, positionMs: number): Promise<void> {
+    return this.commands.runTask(async () => {
+      await this.selectNote(noteId);
+      this.state.setState({ positionMs });
+      if (this.isTrackLoaded) {
+        await this.config.device.player.seekToPosition(positionMs);
+      }
+    });
+  }
+
+  changeRate(rate: number): Promise<void> {
+    return this.commands.runTask(async () => {
+      this.state.setState({ rate });
+      if (this.isTrackLoaded) {
+        await this.config.device.player.setPlaybackRate(rate);
+      }
+    });
+  }
+
+  /** Releases the audio file. With `noteId`, only if it is that note's. */
+  closeNote(noteId?: string): Promise<void> {
+    return this.commands.runTask(async () => {
+      if (noteId === undefined || noteId === this.state.getState().noteId) {
+        await this.selectNote(null);
+      }
+    });
+  }
+
+  private async selectNote(noteId: string | null): Promise<void> {
+    if (this.state.getState().noteId !== noteId) {
+      await this.unloadTrack();
+      this.state.setState({ noteId, positionMs: 0 });
+    }
+  }
+
+  private async unloadTrack(): Promise<void> {
+    this.config.audioFocus.releaseFocus(this.focusHolder);
+    if (this.isTrackLoaded) {
+      this.isTrackLoaded = false;
+      this.state.setState({ isPlaying: false });
+      await this.config.device.player.unloadTrack();
+    }
+  }
+}
