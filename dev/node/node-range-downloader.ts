@@ -1,25 +1,26 @@
 import { writeFile } from 'node:fs/promises';
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { RangeDownloader } from '../../src/device/network';
 
 export function createNodeRangeDownloader(): RangeDownloader {
   return {
     async downloadRange(request) {
       const stallController = new AbortController();
-      const stallTimer = setTimeout(
-        () => stallController.abort(),
-        request.stallTimeoutMs,
-      );
+      let stallTimer: ReturnType<typeof setTimeout> | undefined;
+      function restartStallTimer(): void {
+        clearTimeout(stallTimer);
+        stallTimer = setTimeout(() => stallController.abort(), request.stallTimeoutMs);
+      }
       async function* readChunks(
         response: Response,
       ): AsyncIterable<Uint8Array> {
         for await (const chunk of response.body ?? []) {
-          stallTimer.refresh();
+          restartStallTimer();
           yield chunk;
         }
       }
 
       try {
+        restartStallTimer();
         const response = await fetch(request.url, {
           headers: { Range: `bytes=${request.firstByte}-${request.lastByte}` },
           signal: AbortSignal.any([request.signal, stallController.signal]),

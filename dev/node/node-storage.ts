@@ -1,4 +1,5 @@
 import type { Device } from '../../src/device/device';
+import { createNodeArchiver } from './node-archiver';
 import { createNodeBinaryFiles } from './node-binary-files';
 import { createNodeFileSystem } from './node-file-system';
 import { createNodeKeyValueStore } from './node-key-value-store';
@@ -9,6 +10,7 @@ export type NodeStorage = Pick<
   Device,
   | 'fileSystem'
   | 'binaryFiles'
+  | 'archiver'
   | 'sqlDriver'
   | 'keyValueStore'
   | 'rangeDownloader'
@@ -20,6 +22,7 @@ export function createNodeStorage(rootDirectory: string): NodeStorage {
   return {
     fileSystem,
     binaryFiles: createNodeBinaryFiles(),
+    archiver: createNodeArchiver(),
     sqlDriver: createNodeSqlDriver(fileSystem.dataDirectory),
     keyValueStore: createNodeKeyValueStore(rootDirectory),
     rangeDownloader: createNodeRangeDownloader(),

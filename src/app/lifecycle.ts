@@ -1,0 +1,73 @@
+/** Starts the services after a launch or a crash, and brings them to rest. */
+import type { ErrorHandler } from '../common/app-error';
+import type { Device } from '../device/device';
+import { applyInterfaceLanguage } from '../i18n/text';
+import { recommendPair } from '../models/model-assets';
+import { recoverRecordings } from '../recording/recording-recovery';
+import { removeOrphanFiles } from '../storage/orphan-files';
+import { connectServiceEvents } from './service-events';
+import { createServices, type Services } from './services';
+import { openStores } from './stores';
+
+/** Removes exports, interrupted imports and audio whose note is gone. */
+export async function removeTemporaryFiles({
+  device,
+  audioStorage,
+}: Services): Promise<void> {
+  await removeOrphanFiles(
+    device.fileSystem,
+    device.fileSystem.cacheDirectory,
+    [],
+  );
+  await audioStorage.removeOrphanAudio();
+}
+
+export async function startServices(
+  device: Device,
+  onError: ErrorHandler,
+): Promise<Services> {
+  const systemInfo = await device.systemMonitor.getSystemInfo();
+  // Until the settings are read, a startup error uses the system's language.
+  applyInterfaceLanguage('system', systemInfo.locale);
+  const stores = await openStores(device);
+  applyInterfaceLanguage(
+    stores.settings.getSettings().interfaceLanguage,
+    systemInfo.locale,
+  );
+
+  const services = createServices({ ...stores, device, systemInfo, onError });
+  connectServiceEvents(services);
+  const recoverySteps = [
+    () => removeTemporaryFiles(services),
+    () => recoverRecordings(services),
+    () =>
+      services.models.loadAssets(
+        recommendPair(device.modelCatalog, systemInfo),
+      ),
+    () => services.downloads.restoreDownload(),
+    () => services.transcriptionQueue.startQueue(),
+    () => services.outputService.resumePendingOutputs(),
+  ];
+  for (const runStep of recoverySteps) {
+    // The notebook must open even on a full disk, where these steps can fail.
+    await runStep().catch(onError);
+  }
+  device.shareInbox.addFilesListener(files => {
+    services.imports.importFiles(files).catch(onError);
+  });
+  return services;
+}
+
+/** Saves a running recording and resolves once no audio work is in progress. */
+export async function stopAudioWork(services: Services): Promise<void> {
+  services.dictation.cancelDictation();
+  await services.transcriptionQueue.stopQueue();
+  await services.recorder.stopRecording();
+  await Promise.all([
+    services.readAloud.stopReadAloud(),
+    services.playback.closeNote(),
+    services.imports.waitForIdle(),
+    services.liveTranscription.waitForIdle(),
+  ]);
+  await services.compression.waitForIdle();
+}
