@@ -1,0 +1,3 @@
+import type { SystemInfo } from '../device/system';
+
+export type PhonePlatform = SystemInfo['platform'];
