@@ -1,7 +1,6 @@
 /** Keeps the sentences of a response that a source supports, and cites each. */
 import { stripThinking } from '../engines/response-text';
 import type { Segment } from '../notes/types';
-import { extractContentTerms } from '../text/content-terms';
 import { findMaximum } from '../text/scoring';
 import { isCompleteSentence, splitSentences } from '../text/sentences';
 import { NOT_FOUND_RESPONSE } from './answer-prompt';
@@ -12,60 +11,22 @@ import {
   stripCitationMarkers,
 } from './citation-markers';
 import { buildCitation, findBestSegment, type Evidence } from './evidence';
-import { getFramingTerms } from './question-words';
+import { findSupport } from './sentence-support';
 import type { MessageContent } from './types';
 
-/** The share of a sentence's terms, and of its new terms, that a source holds. */
-const MIN_SUPPORT = 0.6;
 const LINE_PREFIX_PATTERN = /^[ \t]*(?:[-*•#]+|\d[.)]|Answer:)[ \t]+/gm;
-const REFUSAL_PATTERN = new RegExp(
-  `${NOT_FOUND_RESPONSE}|^not found\\W*$|\\bexcerpts? (?:do|does)(?: not|n.t)|\\bnot\\b.* in the (?:\\w+ )?excerpts?`,
-  'i',
-);
-
-interface Support {
-  evidence: Evidence;
-  share: number;
-  /** The sentence's terms. Those that the question lacks occur twice. */
-  weightedTerms: string[];
-}
-
-function measureShare(terms: readonly string[], evidence: Evidence): number {
-  return terms.filter(term => evidence.terms.has(term)).length / terms.length;
-}
-
-/**
- * A sentence repeats the question's terms whether or not it is true, so the
- * terms that it adds must pass the check on their own. So must every number.
- */
-function measureSupport(
-  sentence: string,
-  question: string,
-  evidence: Evidence,
-): Support {
-  const { language } = evidence;
-  const framingTerms = getFramingTerms(language);
-  const questionTerms = new Set(extractContentTerms(question, language));
-  const terms = [...new Set(extractContentTerms(sentence, language))].filter(
-    term => evidence.terms.has(term) || !framingTerms.has(term),
-  );
-  const newTerms = terms.filter(term => !questionTerms.has(term));
-  const hasUnknownNumber = terms.some(
-    term => /\p{Nd}/u.test(term) && !evidence.terms.has(term),
-  );
-  const shares = [terms, newTerms]
-    .filter(group => group.length > 0)
-    .map(group => measureShare(group, evidence));
-  return {
-    evidence,
-    share: hasUnknownNumber || terms.length === 0 ? 0 : Math.min(...shares),
-    weightedTerms: [...terms, ...newTerms],
-  };
-}
+const REFUSAL_PATTERNS = [
+  new RegExp(NOT_FOUND_RESPONSE, 'i'),
+  /^not found\W*$/i,
+  /\b(?:excerpts?|notes?) (?:do|does)(?: not|n.t)/i,
+  /\bnot?\b.* in (?:the|your) (?:\w+ )?(?:excerpts?|notes)/i,
+  /\bnicht erwähnt/i,
+];
 
 /** True when the model says that the sources do not hold the answer. */
 export function isRefusal(response: string): boolean {
-  return REFUSAL_PATTERN.test(stripThinking(response) ?? '');
+  const text = stripThinking(response) ?? '';
+  return REFUSAL_PATTERNS.some(pattern => pattern.test(text));
 }
 
 /** Returns sentences with their markers. The last one may be incomplete. */
@@ -94,9 +55,9 @@ function findSupportingSegment(
     number => sources[number - 1],
   );
   const text = stripCitationMarkers(sentence);
-  const supports = sources
-    .map(source => measureSupport(text, question, source))
-    .filter(({ share }) => share >= MIN_SUPPORT);
+  const supports = sources.flatMap(
+    source => findSupport(text, question, source) ?? [],
+  );
   const best = findMaximum(
     supports,
     ({ evidence, share }) => share + Number(citedSources.includes(evidence)),
@@ -107,7 +68,7 @@ function findSupportingSegment(
 /** `sources` is in the prompt's order. Citations are renumbered from 1. */
 export function checkSentences(
   sentences: readonly string[],
-  question: string,
+  questions: readonly string[],
   sources: readonly Evidence[],
 ): MessageContent {
   const citedSegments: Segment[] = [];
@@ -115,8 +76,12 @@ export function checkSentences(
   const citedSentences = new Map<string, string>();
   for (const sentence of sentences) {
     const text = stripCitationMarkers(sentence);
-    const segment = findSupportingSegment(sentence, question, sources);
-    if (!segment || isRefusal(text) || text === question) {
+    const segment = findSupportingSegment(
+      sentence,
+      questions.join(' '),
+      sources,
+    );
+    if (!segment || isRefusal(text) || questions.includes(text)) {
       continue;
     }
     if (!citedSegments.some(({ id }) => id === segment.id)) {

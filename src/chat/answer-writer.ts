@@ -72,8 +72,9 @@ async function generateReply(
     return buildFallbackReply(task, allSources);
   }
 
+  const questions = [...retrieval.contextQuestions, question];
   let checkedCount = 0;
-  onDraft(checkSentences([], question, sources));
+  onDraft(checkSentences([], questions, sources));
   const { text, finishReason } = await generator.generateText(
     buildAnswerRequest({ ...input, sources }),
     {
@@ -83,7 +84,7 @@ async function generateReply(
         const sentences = splitResponse(response).slice(0, -1);
         if (sentences.length !== checkedCount && !signal.aborted) {
           checkedCount = sentences.length;
-          onDraft(checkSentences(sentences, question, sources));
+          onDraft(checkSentences(sentences, questions, sources));
         }
       },
     },
@@ -93,7 +94,7 @@ async function generateReply(
     finishReason === 'stop'
       ? splitResponse(text)
       : splitTruncatedResponse(text);
-  const answer = checkSentences(sentences, question, sources);
+  const answer = checkSentences(sentences, questions, sources);
   if (answer.citations.length > 0) {
     return answer;
   }

@@ -1,14 +1,13 @@
 /** Reads term statistics and candidate chunks from the retrieval index. */
 import { quotePhrase } from '../search/search-query';
-import type { Chunk } from '../search/types';
+import type { Chunk, SegmentRange } from '../search/types';
 import type { SqlExecutor } from '../storage/sql-executor';
 import { STOP_WORD_LANGUAGES } from '../text/stop-words';
 import type { DateRange } from './date-rules';
 import type { Source } from './types';
 
-export interface Candidate {
+export interface Candidate extends SegmentRange {
   chunkKey: number;
-  noteId: string;
   /** Content terms separated by spaces. */
   terms: string;
   titleTerms: string;
@@ -144,7 +143,8 @@ export class CandidateStore {
     params: readonly string[],
   ): Promise<Candidate[]> {
     return this.database.executeSql<Candidate>(
-      `SELECT chunkKey, noteId, chunk_index.terms, title_index.terms AS titleTerms
+      `SELECT chunkKey, noteId, segmentStartIndex, segmentEndIndex,
+         chunk_index.terms, title_index.terms AS titleTerms
        FROM (${chunkKeySql})
        CROSS JOIN chunks USING (chunkKey)
        CROSS JOIN notes ON notes.id = noteId

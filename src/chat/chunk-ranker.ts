@@ -1,6 +1,7 @@
 /** Orders candidate chunks and measures how much of a question each covers. */
 import { sumScores } from '../text/scoring';
-import type { Candidate, TermStatistics } from './candidate-store';
+import type { Candidate } from './candidate-store';
+import type { QueryWeights, WeightedTerm } from './term-weights';
 
 export interface RankedChunk {
   chunkKey: number;
@@ -9,128 +10,131 @@ export interface RankedChunk {
   coverage: number;
 }
 
-interface WeightedTerm {
-  term: string;
-  weight: number;
+interface CountedCandidate extends Candidate {
+  /** Occurrences of each query term in the chunk and its note's title. */
+  termCounts: ReadonlyMap<string, number>;
 }
 
-/** Keeps weights close to equal in a notebook too small for statistics. */
-const PRIOR_CHUNK_COUNT = 50;
 /** BM25's k1. Chunks have similar lengths, so there is no length term. */
 const FREQUENCY_SATURATION = 1.2;
-const HINT_FACTOR = 0.2;
-/** Rewards topic terms that are adjacent in both question and chunk. */
+/** A topic spans chunks, so an occurrence in an adjacent one counts a little. */
+const NEIGHBOR_FACTOR = 0.2;
+/** Rewards topic terms that are consecutive in both question and chunk. */
 const PAIR_FACTOR = 0.25;
 /** Rewards terms that occur anywhere among the same note's candidates. */
 const NOTE_FACTOR = 0.15;
+/** Demotes a chunk beside a better one, so the sources span more passages. */
+const REDUNDANCY_FACTOR = 0.75;
 
-/** The notebook size at which an unknown term counts as much as a rare one. */
-const NEUTRAL_CHUNK_COUNT = 800;
-const MIN_UNKNOWN_FACTOR = 0.5;
-const MAX_UNKNOWN_FACTOR = 2.5;
-
-function computeIdf({ matchCount, chunkCount }: TermStatistics): number {
-  return Math.log((chunkCount + PRIOR_CHUNK_COUNT) / (matchCount + 1));
-}
-
-/**
- * A small notebook lacks many ordinary words. A term that a large one lacks
- * is good evidence that the question is about something else.
- */
-function computeCoverageWeight(statistics: TermStatistics): number {
-  if (statistics.matchCount > 0) {
-    return computeIdf(statistics);
-  }
-  const factor = Math.max(
-    MIN_UNKNOWN_FACTOR,
-    statistics.chunkCount / NEUTRAL_CHUNK_COUNT,
-  );
-  return computeIdf(statistics) * Math.min(MAX_UNKNOWN_FACTOR, factor);
-}
-
-function listPairs(topics: readonly TermStatistics[]): WeightedTerm[] {
-  return topics.flatMap((first, index) => {
-    const second = topics[index + 1];
-    if (!second) {
-      return [];
+function countTerms(
+  candidate: Candidate,
+  queryTerms: ReadonlySet<string>,
+): CountedCandidate {
+  const termCounts = new Map<string, number>();
+  for (const term of `${candidate.terms} ${candidate.titleTerms}`.split(' ')) {
+    if (queryTerms.has(term)) {
+      termCounts.set(term, (termCounts.get(term) ?? 0) + 1);
     }
-    const weight = Math.min(computeIdf(first), computeIdf(second));
-    return [{ term: `${first.term} ${second.term}`, weight }];
+  }
+  return { ...candidate, termCounts };
+}
+
+function sumCounts(chunks: readonly CountedCandidate[], term: string): number {
+  return sumScores(chunks, chunk => chunk.termCounts.get(term) ?? 0);
+}
+
+function sumWeights(
+  terms: readonly WeightedTerm[],
+  isPresent: (term: string) => boolean,
+): number {
+  return sumScores(terms, ({ term, weight }) => (isPresent(term) ? weight : 0));
+}
+
+function isAdjacent(first: Candidate, second: Candidate): boolean {
+  return (
+    first.segmentStartIndex === second.segmentEndIndex + 1 ||
+    second.segmentStartIndex === first.segmentEndIndex + 1
+  );
+}
+
+function computeTextScore(
+  chunk: CountedCandidate,
+  neighbors: readonly CountedCandidate[],
+  { rankingTerms, pairs }: QueryWeights,
+): number {
+  const bm25 = sumScores(rankingTerms, ({ term, weight }) => {
+    const count =
+      sumCounts([chunk], term) + NEIGHBOR_FACTOR * sumCounts(neighbors, term);
+    return (weight * count) / (count + FREQUENCY_SATURATION);
+  });
+  const termText = ` ${chunk.terms} `;
+  return (
+    bm25 +
+    PAIR_FACTOR * sumWeights(pairs, pair => termText.includes(` ${pair} `))
+  );
+}
+
+function computeCoverage(
+  chunk: CountedCandidate,
+  { coverageTerms }: QueryWeights,
+): number {
+  const coveredWeight = sumWeights(coverageTerms, term =>
+    chunk.termCounts.has(term),
+  );
+  const totalWeight = sumScores(coverageTerms, ({ weight }) => weight);
+  return totalWeight > 0 ? coveredWeight / totalWeight : 0;
+}
+
+/** `chunks` are the candidates from one note. */
+function scoreNoteChunks(
+  chunks: readonly CountedCandidate[],
+  weights: QueryWeights,
+): RankedChunk[] {
+  const noteScore =
+    NOTE_FACTOR *
+    sumWeights(weights.rankingTerms, term => sumCounts(chunks, term) > 0);
+  const scoredChunks = chunks.map(chunk => {
+    const neighbors = chunks.filter(other => isAdjacent(chunk, other));
+    return {
+      chunk,
+      score: noteScore + computeTextScore(chunk, neighbors, weights),
+    };
+  });
+  return scoredChunks.map(({ chunk, score }) => {
+    const isRedundant = scoredChunks.some(
+      other => other.score > score && isAdjacent(chunk, other.chunk),
+    );
+    return {
+      chunkKey: chunk.chunkKey,
+      score: isRedundant ? score * REDUNDANCY_FACTOR : score,
+      coverage: computeCoverage(chunk, weights),
+    };
   });
 }
 
-/** Surrounds every term with spaces, so a substring search finds whole terms. */
-function getTermText(candidate: Candidate): string {
-  return ` ${candidate.terms}  ${candidate.titleTerms} `;
-}
-
-function sumPresentWeights(
-  termText: string,
-  terms: readonly WeightedTerm[],
-): number {
-  return sumScores(terms, ({ term, weight }) =>
-    termText.includes(` ${term} `) ? weight : 0,
-  );
-}
-
-function computeBm25(
-  termText: string,
-  weights: ReadonlyMap<string, number>,
-): number {
-  const counts = new Map<string, number>();
-  for (const term of termText.split(' ')) {
-    if (weights.has(term)) {
-      counts.set(term, (counts.get(term) ?? 0) + 1);
-    }
-  }
-  return sumScores(
-    [...counts],
-    ([term, count]) =>
-      ((weights.get(term) ?? 0) * count) / (count + FREQUENCY_SATURATION),
-  );
-}
-
-/** `topics` is in the question's order. Equal scores keep their input order. */
+/** Returns each chunk once, best first. Equal scores keep their input order. */
 export function rankChunks(
   candidates: readonly Candidate[],
-  topics: readonly TermStatistics[],
-  hints: readonly TermStatistics[],
+  weights: QueryWeights,
 ): RankedChunk[] {
-  const terms = [
-    ...topics.map(topic => ({ term: topic.term, weight: computeIdf(topic) })),
-    ...hints.map(hint => ({
-      term: hint.term,
-      weight: HINT_FACTOR * computeIdf(hint),
-    })),
-  ];
-  const weights = new Map(terms.map(({ term, weight }) => [term, weight]));
-  const pairs = listPairs(topics);
-  const coverageTerms = topics.map(topic => ({
-    term: topic.term,
-    weight: computeCoverageWeight(topic),
-  }));
-  const totalWeight = sumScores(coverageTerms, ({ weight }) => weight);
-  const noteTexts = new Map<string, string>();
+  const queryTerms = new Set(weights.rankingTerms.map(({ term }) => term));
+  const chunkKeys: number[] = [];
+  const chunksByNote = new Map<string, CountedCandidate[]>();
   for (const candidate of candidates) {
-    const noteText = noteTexts.get(candidate.noteId) ?? '';
-    noteTexts.set(candidate.noteId, noteText + getTermText(candidate));
+    if (!chunkKeys.includes(candidate.chunkKey)) {
+      chunkKeys.push(candidate.chunkKey);
+      const chunks = chunksByNote.get(candidate.noteId) ?? [];
+      chunksByNote.set(candidate.noteId, [
+        ...chunks,
+        countTerms(candidate, queryTerms),
+      ]);
+    }
   }
-
-  return candidates
-    .map(candidate => {
-      const termText = getTermText(candidate);
-      const noteText = noteTexts.get(candidate.noteId) ?? '';
-      return {
-        chunkKey: candidate.chunkKey,
-        score:
-          computeBm25(termText, weights) +
-          PAIR_FACTOR * sumPresentWeights(termText, pairs) +
-          NOTE_FACTOR * sumPresentWeights(noteText, terms),
-        coverage:
-          totalWeight > 0
-            ? sumPresentWeights(termText, coverageTerms) / totalWeight
-            : 0,
-      };
-    })
-    .sort((first, second) => second.score - first.score);
+  return [...chunksByNote.values()]
+    .flatMap(chunks => scoreNoteChunks(chunks, weights))
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        chunkKeys.indexOf(first.chunkKey) - chunkKeys.indexOf(second.chunkKey),
+    );
 }

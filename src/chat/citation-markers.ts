@@ -20,7 +20,9 @@ export function listMarkerNumbers(text: string): number[] {
 
 /** Returns the text to copy or read aloud. */
 export function stripCitationMarkers(text: string): string {
-  return text.replace(MARKER_PATTERN, '').trim();
+  const stripped = text.replace(MARKER_PATTERN, '').trim();
+  // Removing a nested marker can form another.
+  return stripped === text ? text : stripCitationMarkers(stripped);
 }
 
 /** Rewrites "Text. [1]" as "Text [1].", so that splitting keeps them together. */

@@ -4,11 +4,14 @@ import { listSegmentRange } from '../search/segment-range';
 import type { SqlExecutor } from '../storage/sql-executor';
 import { extractContentTerms } from '../text/content-terms';
 import { findMaximum, sumScores } from '../text/scoring';
+import { formatSourceDate } from './answer-prompt';
 import type { Source, StoredCitation } from './types';
 
 export interface Evidence extends Source {
   /** The content terms of the chunk and its note's title. */
   terms: ReadonlySet<string>;
+  /** The terms of the recording date, as the prompt shows it and in full. */
+  dateTerms: ReadonlySet<string>;
   segments: { segment: Segment; terms: ReadonlySet<string> }[];
 }
 
@@ -18,8 +21,16 @@ export async function loadEvidence(
 ): Promise<Evidence> {
   const { chunk, language, noteTitle } = source;
   const segments = await listSegmentRange(database, chunk);
+  const fullDate = new Date(source.noteCreatedAt).toLocaleDateString('en', {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+  });
   return {
     ...source,
+    dateTerms: new Set(
+      extractContentTerms(`${formatSourceDate(source)} ${fullDate}`, language),
+    ),
     terms: new Set(
       extractContentTerms(`${noteTitle}\n${chunk.text}`, language),
     ),

@@ -6,8 +6,10 @@ import { countWords } from '../text/word-count';
 import { findDatePhrase } from './date-parser';
 import type { Calendar, DateRange } from './date-rules';
 import {
+  extractCapitalizedTerms,
   getFramingTerms,
   hasBackReference,
+  isContinuation,
   removeSpeaker,
 } from './question-words';
 
@@ -126,15 +128,25 @@ function planFollowUp(
   return [...combined, ...(hasPronoun ? inherited : queries)];
 }
 
+/** A name outweighs a pronoun: "Is it raining in Peru?" refers to nothing. */
+function refersBack(question: string, context: PlanningContext): boolean {
+  const language = detectQuestionLanguage(question, context);
+  const text =
+    findDatePhrase(question, context.calendar)?.remainder ?? question;
+  return (
+    hasBackReference(text, language) &&
+    extractCapitalizedTerms(text, language).length === 0
+  );
+}
+
 function isFollowUp(question: string, context: PlanningContext): boolean {
   const hasOwnSubject = planStandalone(question, context).some(
     query => query.topicTerms.length > 0 || query.range,
   );
-  const language = detectQuestionLanguage(question, context);
+  const isShort = countWords(question) <= MAX_FOLLOW_UP_WORD_COUNT;
   return (
     !hasOwnSubject ||
-    (countWords(question) <= MAX_FOLLOW_UP_WORD_COUNT &&
-      (isContinuation(question) || hasBackReference(question, language)))
+    (isShort && (isContinuation(question) || refersBack(question, context)))
   );
 }
 
@@ -160,10 +172,7 @@ export function planQueries(
     return { queries: queries.map(promoteHints), contextQuestions: [] };
   }
   const anchorQueries = planStandalone(anchor, context).map(promoteHints);
-  const hasPronoun = hasBackReference(
-    question,
-    detectQuestionLanguage(question, context),
-  );
+  const hasPronoun = refersBack(question, context);
   return {
     queries: planFollowUp(queries, anchorQueries, hasPronoun),
     contextQuestions: [...new Set([anchor, ...previousQuestions.slice(-1)])],

@@ -2,15 +2,18 @@
 import { extractContentTerms } from '../text/content-terms';
 import { extractTerms } from '../text/normalizer';
 
+const ENGLISH_SPEECH_VERBS = `say tell talk speak mention discuss explain
+  describe ask think feel decide agree disagree conclude suggest propose
+  recommend`;
+
 /**
  * Words for speaking, thinking and deciding, and for a recording itself. People
  * ask "what did we decide about X" although the recording never says "decide".
  */
 const FRAMING_WORDS: Record<string, string> = {
-  en: `say tell told talk speak spoke mention discuss explain describe ask
-    think thought opinion feel felt decide decision agree conclude suggest
-    propose recommend happen know remember remind summary summarize recap
-    note recording memo meeting conversation topic`,
+  en: `${ENGLISH_SPEECH_VERBS} told spoke thought felt opinion decision happen
+    know remember remind summary summarize recap according excerpt note
+    recording memo meeting conversation topic`,
   de: `sagen erzählen sprechen gesprochen besprechen besprochen reden geredet
     erwähnen diskutieren erklären fragen gefragt denken denkt gedacht Meinung
     entscheiden beschließen vereinbaren vorschlagen vorgeschlagen passieren
@@ -20,7 +23,7 @@ const FRAMING_WORDS: Record<string, string> = {
   it: 'dire detto parlato discusso deciso pensa riassumi nota riunione',
   pt: 'dizer disse falar falou mencionar decidir pensa resumo nota reunião',
   ru: 'сказал говорил упомянул обсуждали решили думает заметка встреча',
-  zh: '讨论 决定 提到 认为 总结 笔记 会议',
+  zh: '讨论 决定 提到 认为 总结 笔记 会议 时候',
   ja: '話 言 議論 決 要約 メモ 会議',
 };
 
@@ -41,12 +44,25 @@ const CONTINUATION_PATTERN =
   /^(and|(what|how) about|und|was ist mit|y|et|e|а|и) /;
 
 const SPEAKER_PATTERNS = [
-  /^(?:what|how|why) (?:did|does|do) (?:\S+ ){1,4}?(?=(?:say|tell|think|feel|mention|suggest|propose|recommend|decide|explain|agree)\b)/i,
+  new RegExp(
+    '^(?:what|how|why) (?:did|does|do)(?:n.t)? (?:\\S+ ){1,4}?' +
+      `(?=(?:${ENGLISH_SPEECH_VERBS.replace(/\s+/g, '|')})\\b)`,
+    'i',
+  ),
   /^was (?:sagte?|denkt|dachte|meinte?) (?:\S+ ){1,3}?(?=(?:zu[mr]?|über) )/i,
 ];
 
-export function getFramingTerms(language: string): Set<string> {
-  return new Set(extractContentTerms(FRAMING_WORDS[language] ?? '', language));
+const framingTermCache = new Map<string, ReadonlySet<string>>();
+
+export function getFramingTerms(language: string): ReadonlySet<string> {
+  let terms = framingTermCache.get(language);
+  if (!terms) {
+    terms = new Set(
+      extractContentTerms(FRAMING_WORDS[language] ?? '', language),
+    );
+    framingTermCache.set(language, terms);
+  }
+  return terms;
 }
 
 export function hasBackReference(question: string, language: string): boolean {
@@ -65,4 +81,13 @@ export function removeSpeaker(question: string): string {
     (text, pattern) => text.replace(pattern, ''),
     question,
   );
+}
+
+/** The terms of the capitalized words after the first: names, and German nouns. */
+export function extractCapitalizedTerms(
+  sentence: string,
+  language: string,
+): string[] {
+  const words = sentence.match(/\s\p{Lu}\p{L}+/gu) ?? [];
+  return extractContentTerms(words.join(''), language);
 }

@@ -14,6 +14,7 @@ import {
   type QueryPlan,
   type RetrievalQuery,
 } from './query-planner';
+import { computeQueryWeights } from './term-weights';
 import type { Source } from './types';
 
 export interface RetrievalServiceConfig {
@@ -128,9 +129,6 @@ export class RetrievalService {
     } else if (range) {
       candidates.push(...(await store.listDateMatches(range)));
     }
-    const candidatesByKey = new Map(
-      candidates.map(candidate => [candidate.chunkKey, candidate]),
-    );
-    return rankChunks([...candidatesByKey.values()], topics, hints);
+    return rankChunks(candidates, computeQueryWeights(topics, hints));
   }
 }

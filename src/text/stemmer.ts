@@ -18,10 +18,13 @@ const STEMMING_RULES: StemmingRule[] = [
     script: /^[a-z]+$/,
     affixes: [
       /(?<!s)s$/,
-      /(?:ing|ed|ly|ung(?:en)?|e[mnr]|ern)$/,
+      /(?:ing|ly|ung(?:en)?)$/,
+      /e(?:[dmnr]|rn)$/,
       /e[nr]$/,
       /[aeiouy]$/,
       /[aeiouy]$/,
+      /(?<!s)s$/,
+      // The second letter of a final pair, as in "planned".
       /(?<=([a-z]))\1$/,
     ],
     minLength: 3,

@@ -51,7 +51,8 @@ const ADDED_WORDS: Record<string, string> = {
     ourselves themselves s t d m ll re ve don doesn didn isn aren wasn weren
     hasn haven hadn wouldn couldn shouldn again against above below during
     until once down off own few else ever every anything something anyone
-    someone please yes yeah yep ok okay oh ah uh um mm hmm huh gonna really`,
+    someone please yes yeah yep ok okay oh ah uh um mm hmm huh gonna really
+    whether`,
   de: 'äh ähm okay worüber worum wofür womit wovon wozu woran worauf wieviel',
   es: `es son era eran fue fueron ser está están estaba ha han había hay una
     unos unas este esta esto esa yo ellos ellas nosotros cuáles quiénes cuánto
