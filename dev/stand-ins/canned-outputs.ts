@@ -87,10 +87,6 @@ function createActionItems(sentences: string[], language: string): string {
   return lines.length > 0 ? formatList(lines) : NO_ACTIONS_RESPONSE;
 }
 
-export function isOutputRequest(request: GenerationRequest): boolean {
-  return request.userMessage.startsWith('<transcript>\n');
-}
-
 export function createCannedOutput(request: GenerationRequest): string {
   const [transcript = '', task = ''] = request.userMessage
     .replace('<transcript>\n', '')

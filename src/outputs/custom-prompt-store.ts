@@ -1,7 +1,7 @@
 /** The user's own prompts. Each is a further output tab on every note. */
-import { AppError } from '../common/app-error';
+import { AppError, FieldError } from '../common/app-error';
 import { createId, getTimestamp } from '../common/records';
-import { getText, type TextKey, type TextParams } from '../i18n/text';
+import { getText } from '../i18n/text';
 import { updateNoteRow } from '../notes/note-rows';
 import { indexOutputs } from '../search/note-index';
 import type { Database } from '../storage/database';
@@ -19,37 +19,24 @@ export const MAX_PROMPT_INSTRUCTION_LENGTH = 500;
 
 export type CustomPromptInput = Pick<CustomPrompt, 'name' | 'instruction'>;
 
-/** A validation failure that a form shows beside `field`. */
-export class PromptFieldError extends AppError {
-  constructor(
-    readonly field: keyof CustomPromptInput,
-    textKey: TextKey,
-    textParams?: TextParams,
-  ) {
-    super(textKey, textParams);
-  }
-}
-
 function parsePromptInput(input: CustomPromptInput): CustomPromptInput {
   const name = input.name.replace(/\s+/g, ' ').trim();
   const instruction = input.instruction.trim();
   if (name === '') {
-    throw new PromptFieldError('name', 'error.promptNameEmpty');
+    throw new FieldError('name', 'error.promptNameEmpty');
   }
   if ([...name].length > MAX_PROMPT_NAME_LENGTH) {
-    throw new PromptFieldError('name', 'error.promptNameTooLong', {
+    throw new FieldError('name', 'error.promptNameTooLong', {
       limit: MAX_PROMPT_NAME_LENGTH,
     });
   }
   if (instruction === '') {
-    throw new PromptFieldError('instruction', 'error.promptInstructionEmpty');
+    throw new FieldError('instruction', 'error.promptInstructionEmpty');
   }
   if ([...instruction].length > MAX_PROMPT_INSTRUCTION_LENGTH) {
-    throw new PromptFieldError(
-      'instruction',
-      'error.promptInstructionTooLong',
-      { limit: MAX_PROMPT_INSTRUCTION_LENGTH },
-    );
+    throw new FieldError('instruction', 'error.promptInstructionTooLong', {
+      limit: MAX_PROMPT_INSTRUCTION_LENGTH,
+    });
   }
   return { name, instruction };
 }
@@ -68,7 +55,7 @@ async function assertNameAvailable(
     ...otherPrompts.map(prompt => prompt.name),
   ];
   if (tabNames.map(foldText).includes(foldText(name))) {
-    throw new PromptFieldError('name', 'error.promptNameTaken');
+    throw new FieldError('name', 'error.promptNameTaken');
   }
 }
 
@@ -91,7 +78,7 @@ export class CustomPromptStore {
     return prompt;
   }
 
-  /** Rejects with a PromptFieldError for invalid input. */
+  /** Rejects with a FieldError for invalid input. */
   async addPrompt(input: CustomPromptInput): Promise<CustomPrompt> {
     const prompt = {
       id: createId(),
@@ -108,7 +95,7 @@ export class CustomPromptStore {
     return prompt;
   }
 
-  /** Rejects with a PromptFieldError for invalid input. Outputs are kept. */
+  /** Rejects with a FieldError for invalid input. Outputs are kept. */
   async editPrompt(promptId: string, input: CustomPromptInput): Promise<void> {
     const { name, instruction } = parsePromptInput(input);
     await this.database.runTransaction(

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+import fc from 'fast-check';
 import { CannedGenerator } from '../../dev/stand-ins/canned-generator';
 import { createCannedOutput } from '../../dev/stand-ins/canned-outputs';
 import { createTestNotebook, seedNote } from '../../test/support/test-notebook';
@@ -335,4 +337,43 @@ describe('generateAutoTitle', () => {
     expect(generator.requests).toEqual([]);
     expect(await store.listOutputs(noteId)).toEqual([]);
   });
+});
+
+test('no interleaving of calls leaves an output unfinished', async () => {
+  const { service, store, generator, errors, noteId } = await createFixture();
+  const commands = {
+    generate: () => service.generateOutput(noteId, 'keyPoints'),
+    title: () => service.generateAutoTitle(noteId),
+    stop: () => service.stopOutput(noteId, 'keyPoints'),
+    cancel: () => service.cancelAllWork(),
+    resume: () => service.resumePendingOutputs(),
+    failEngine: () =>
+      (generator.createResponse = () =>
+        Promise.reject(new Error('decode failed'))),
+    restoreEngine: () => (generator.createResponse = createCannedOutput),
+  };
+  const stepArbitrary = fc.tuple(
+    fc.constantFrom(...Object.keys(commands)),
+    fc.nat(20),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary), async steps => {
+      const settlements = [];
+      for (const [name, tickCount] of steps) {
+        settlements.push(Promise.allSettled([commands[name]()]));
+        for (let tick = 0; tick < tickCount; tick += 1) {
+          await setImmediate();
+        }
+      }
+      await Promise.all(settlements);
+      await service.waitForIdle();
+      const outputs = await store.listOutputs(noteId);
+      expect(outputs.map(output => output.status).join()).not.toMatch(
+        /pending|generating/,
+      );
+      expect(service.state.getState()).toEqual({});
+      expect(errors).toEqual([]);
+    }),
+    { numRuns: 50 },
+  );
 });
