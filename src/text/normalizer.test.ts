@@ -32,3 +32,12 @@ test('a token is the folded text between its offsets', () => {
     }),
   );
 });
+
+test('extractTerms agrees with tokenizeText on ASCII', () => {
+  fc.assert(
+    fc.property(fc.string(), text => {
+      const expected = tokenizeText(text).map(token => token.term);
+      expect(extractTerms(text)).toEqual(expected);
+    }),
+  );
+});

@@ -82,6 +82,10 @@ export function tokenizeText(text: string): Token[] {
 }
 
 export function extractTerms(text: string): string[] {
+  // Indexing calls this for every segment, and ASCII needs no Unicode classes.
+  if (!NON_ASCII.test(text)) {
+    return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  }
   return tokenizeText(text).map(token => token.term);
 }
 

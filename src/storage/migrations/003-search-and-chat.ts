@@ -2,12 +2,15 @@ import type { Migration } from './migration';
 
 /**
  * The app tokenizes, so `terms` holds folded terms separated by spaces.
- * Without secure-delete, FTS5 keeps a deleted row's terms until a merge.
+ * Without secure-delete, FTS5 keeps a deleted row's terms until a merge. With
+ * it, a delete seeks each term in every index segment, so the other options
+ * keep the segments few and their pages small.
  */
 function createIndexTable(name: string, definition: string): string[] {
   return [
     `CREATE VIRTUAL TABLE ${name} USING fts5(${definition}, tokenize = 'ascii')`,
-    `INSERT INTO ${name} (${name}, rank) VALUES ('secure-delete', 1)`,
+    `INSERT INTO ${name} (${name}, rank) VALUES
+      ('secure-delete', 1), ('automerge', 2), ('crisismerge', 4), ('pgsz', 1000)`,
   ];
 }
 
