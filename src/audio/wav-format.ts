@@ -49,11 +49,11 @@ export function encodeWavHeader(sampleCount: number | null): ArrayBuffer {
 }
 
 export function encodePcm(samples: Float32Array): ArrayBuffer {
+  // A global lookup for each sample would cost more than the arithmetic.
+  const { round, min, max } = Math;
   const pcm = new Int16Array(samples.length);
   for (let index = 0; index < samples.length; index++) {
-    pcm[index] = Math.round(
-      Math.max(-1, Math.min(1, samples[index] ?? 0)) * MAX_INT16,
-    );
+    pcm[index] = round(max(-1, min(1, samples[index] ?? 0)) * MAX_INT16);
   }
   return pcm.buffer;
 }
