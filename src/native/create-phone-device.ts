@@ -11,14 +11,17 @@ import * as sqlite from 'react-native-nitro-sqlite';
 import * as permissions from 'react-native-permissions';
 import Share from 'react-native-share';
 import Tts from 'react-native-tts';
+import * as zip from 'react-native-zip-archive';
 import type { Device } from '../device/device';
 import { MODEL_CATALOG } from '../models/model-catalog';
 import { createPhoneAdapters } from './phone-adapters';
 import { createRuntimeAdapters } from './runtime/runtime-adapters';
+import { createZipArchiver } from './ZipArchiver';
 
 export function createPhoneDevice(): Device {
   return {
     modelCatalog: MODEL_CATALOG,
+    archiver: createZipArchiver(zip),
     ...createRuntimeAdapters(createModelRuntime()),
     ...createPhoneAdapters({
       platform: Platform.OS === 'ios' ? 'ios' : 'android',

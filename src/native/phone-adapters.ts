@@ -1,4 +1,4 @@
-/** Wires every adapter that does not depend on the model runtime. */
+/** Wires the audio, storage, network, sharing and system adapters. */
 import type { SystemModule } from '@sayleaf/system';
 import type { AppStateStatic } from 'react-native';
 import type * as AudioApi from 'react-native-audio-api';
@@ -47,7 +47,12 @@ export interface PhoneLibraries {
 
 export type PhoneAdapters = Omit<
   Device,
-  'modelCatalog' | 'transcriber' | 'generator' | 'audioCodec' | 'binaryFiles'
+  | 'modelCatalog'
+  | 'archiver'
+  | 'transcriber'
+  | 'generator'
+  | 'audioCodec'
+  | 'binaryFiles'
 >;
 
 type AudioAdapters = Pick<
