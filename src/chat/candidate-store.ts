@@ -23,7 +23,10 @@ export interface TermStatistics {
 
 const MAX_MATCHED_CHUNK_COUNT = 200;
 const MAX_SAMPLED_NOTE_COUNT = 8;
-const MAX_SAMPLED_CHUNK_COUNT = 32;
+const TITLE_SAMPLE_SIZE = 32;
+const DATE_SAMPLE_SIZE = 8;
+/** A golden-ratio hash: any prefix of this order is spread over a note. */
+const SPREAD_ORDER_SQL = 'chunkKey * 610 % 987';
 const DATE_FILTER_SQL = 'notes.createdAt >= ? AND notes.createdAt < ?';
 
 function buildMatchExpression(terms: readonly string[]): string {
@@ -86,21 +89,23 @@ export class CandidateStore {
     terms: readonly string[],
     range: DateRange | null,
   ): Promise<Candidate[]> {
-    return this.selectOpeningChunks(
+    return this.sampleChunks(
       `SELECT id FROM title_index CROSS JOIN notes ON noteKey = title_index.rowid
        WHERE title_index MATCH ? AND ${DATE_FILTER_SQL}
        ORDER BY bm25(title_index), createdAt DESC`,
       [buildMatchExpression(terms), ...getDateBounds(range)],
+      TITLE_SAMPLE_SIZE,
     );
   }
 
   /** Chunks of the latest notes in `range`. */
   listDateMatches(range: DateRange): Promise<Candidate[]> {
-    return this.selectOpeningChunks(
+    return this.sampleChunks(
       `SELECT id FROM notes WHERE ${DATE_FILTER_SQL}
          AND EXISTS (SELECT 1 FROM chunks WHERE noteId = notes.id)
        ORDER BY createdAt DESC`,
       getDateBounds(range),
+      DATE_SAMPLE_SIZE,
     );
   }
 
@@ -123,16 +128,17 @@ export class CandidateStore {
     }));
   }
 
-  /** Takes chunks from the start of each note in turn. */
-  private selectOpeningChunks(
+  /** Takes chunks from each note in turn. */
+  private sampleChunks(
     noteIdSql: string,
     params: readonly string[],
+    sampleSize: number,
   ): Promise<Candidate[]> {
     return this.selectCandidates(
       `SELECT chunkKey FROM chunks
        WHERE noteId IN (${noteIdSql} LIMIT ${MAX_SAMPLED_NOTE_COUNT})
-       ORDER BY row_number() OVER (PARTITION BY noteId ORDER BY segmentEndIndex)
-       LIMIT ${MAX_SAMPLED_CHUNK_COUNT}`,
+       ORDER BY row_number() OVER (PARTITION BY noteId ORDER BY ${SPREAD_ORDER_SQL})
+       LIMIT ${sampleSize}`,
       params,
     );
   }

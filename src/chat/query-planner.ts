@@ -10,6 +10,7 @@ import {
   getFramingTerms,
   hasBackReference,
   isContinuation,
+  mentionsMeeting,
   removeSpeaker,
 } from './question-words';
 
@@ -135,14 +136,16 @@ function refersBack(question: string, context: PlanningContext): boolean {
     findDatePhrase(question, context.calendar)?.remainder ?? question;
   return (
     hasBackReference(text, language) &&
-    extractCapitalizedTerms(text, language).length === 0
+    extractCapitalizedTerms(removeSpeaker(text), language).length === 0
   );
 }
 
 function isFollowUp(question: string, context: PlanningContext): boolean {
-  const hasOwnSubject = planStandalone(question, context).some(
-    query => query.topicTerms.length > 0 || query.range,
-  );
+  const hasOwnSubject =
+    mentionsMeeting(question) ||
+    planStandalone(question, context).some(
+      query => query.topicTerms.length > 0 || query.range,
+    );
   const isShort = countWords(question) <= MAX_FOLLOW_UP_WORD_COUNT;
   return (
     !hasOwnSubject ||

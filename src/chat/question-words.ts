@@ -43,6 +43,9 @@ const REFERRING_PATTERNS: Record<string, RegExp> = {
 const CONTINUATION_PATTERN =
   /^(and|(what|how) about|und|was ist mit|y|et|e|а|и) /;
 
+const MEETING_PATTERN =
+  /meeting|gesprach|reunion|riunione|reuniao|встреч|会 [议議]/;
+
 const SPEAKER_PATTERNS = [
   new RegExp(
     '^(?:what|how|why) (?:did|does|do)(?:n.t)? (?:\\S+ ){1,4}?' +
@@ -73,6 +76,11 @@ export function hasBackReference(question: string, language: string): boolean {
 /** True for openings such as "And on Friday?" and "What about Anna?". */
 export function isContinuation(question: string): boolean {
   return CONTINUATION_PATTERN.test(extractTerms(question).join(' '));
+}
+
+/** A meeting is the one framing word that can also be a question's topic. */
+export function mentionsMeeting(question: string): boolean {
+  return MEETING_PATTERN.test(extractTerms(question).join(' '));
 }
 
 /** Removes "What did Anna" from "What did Anna say about the budget?". */

@@ -123,6 +123,15 @@ describe('date words', () => {
     ]);
   });
 
+  test('sample a long note from start to end', async () => {
+    await seedNote(notebook.notes, Array(60).fill('word '.repeat(100)));
+    const chunks = await retrieval.retrieveChunks('What did we discuss today?');
+    const thirds = chunks.map(chunk =>
+      Math.floor(chunk.segmentStartIndex / 20),
+    );
+    expect(new Set(thirds)).toEqual(new Set([0, 1, 2]));
+  });
+
   test('filter a topic', async () => {
     await addNote('Das Budget steigt.', { day: 6, language: 'de' });
     await addNote('Das Budget sinkt.', { day: 12, language: 'de' });
@@ -168,13 +177,22 @@ describe('follow-ups', () => {
     await addNote(DENTIST_TEXT);
   });
 
-  test.each(['Who leads it?', 'And where?', 'Who is organizing that?'])(
-    '%s keeps the previous topic',
-    async question => {
-      const [first] = await retrieveTexts(question, [FIRST_QUESTION]);
-      expect(first).toBe(REVIEW_TEXT);
-    },
-  );
+  test.each([
+    'Who leads it?',
+    'And where?',
+    'Who is organizing that?',
+    'What did Omar say about it?',
+  ])('%s keeps the previous topic', async question => {
+    const [first] = await retrieveTexts(question, [FIRST_QUESTION]);
+    expect(first).toBe(REVIEW_TEXT);
+  });
+
+  test('a question about a meeting is not a follow-up', async () => {
+    await addNote('The meeting is at noon.');
+    expect(
+      await retrieveTexts('When is the meeting?', [FIRST_QUESTION]),
+    ).toEqual(['The meeting is at noon.']);
+  });
 
   test('a chain keeps the topic', async () => {
     expect(await retrieveTexts('Why?', [FIRST_QUESTION, 'And where?'])).toEqual(
