@@ -1,3 +1,4 @@
+import { displayName } from '../../app.json';
 import { version } from '../../package.json';
 import { readText } from '../../scripts/native-checks/commands';
 import { readPlist } from '../../scripts/native-checks/project-files';
@@ -7,6 +8,10 @@ const privacyManifest = readPlist('ios/Sayleaf/PrivacyInfo.xcprivacy');
 const purposeKeys = Object.keys(info).filter(key =>
   key.endsWith('UsageDescription'),
 );
+
+test('has the display name of app.json', () => {
+  expect(info).toMatchObject({ CFBundleDisplayName: displayName });
+});
 
 test('declares only the documented purpose strings', () => {
   expect(purposeKeys).toEqual([
