@@ -32,6 +32,8 @@ describe.each(HARNESSES)('Microphone (%s)', (_name, createHarness) => {
     interruptionCount = 0;
   });
 
+  afterEach(() => microphone.stopCapture());
+
   test('reports a granted permission', async () => {
     expect(await microphone.requestPermission()).toBe(true);
     expect(await microphone.hasPermission()).toBe(true);

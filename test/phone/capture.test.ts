@@ -59,6 +59,40 @@ describe.each(PHONE_PLATFORMS)('capture on %s', platform => {
     expect(phone.recorder.isRecording()).toBe(true);
   });
 
+  describe('after the input stalls', () => {
+    beforeEach(() => {
+      jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+      phone.recorder.deliverSamples(Float32Array.of(0.5));
+    });
+
+    afterEach(() => {
+      jest.useRealTimers();
+    });
+
+    async function runStallTimer(): Promise<void> {
+      jest.runOnlyPendingTimers();
+      await flushPromises();
+    }
+
+    test('restarts the recorder', async () => {
+      const start = jest.spyOn(phone.recorder, 'start');
+      await runStallTimer();
+      expect(start).toHaveBeenCalledTimes(1);
+    });
+
+    test('reports a failed restart as an interruption', async () => {
+      phone.recorder.isInputAvailable = false;
+      await runStallTimer();
+      expect(listener.onInterruption).toHaveBeenCalledTimes(1);
+    });
+
+    test('does not restart a paused recorder', async () => {
+      await phone.device.microphone.pauseCapture();
+      await runStallTimer();
+      expect(phone.recorder.isRecording()).toBe(false);
+    });
+  });
+
   test('continues when headphones disconnect', async () => {
     phone.system.events.emit('headphonesDisconnect');
     await flushPromises();

@@ -7,6 +7,7 @@ import type { SystemModule } from '@sayleaf/system';
 import type { AudioRecorder, Result } from 'react-native-audio-api';
 import type * as Permissions from 'react-native-permissions';
 import { SerialQueue } from '../../common/serial-queue';
+import { SECOND_MS } from '../../common/units';
 import type { CaptureListener, Microphone } from '../../device/microphone';
 import type { PhonePlatform } from '../phone-platform';
 import type { AudioClient, AudioSession } from './AudioSession';
@@ -16,6 +17,9 @@ const CAPTURE_FORMAT = {
   bufferLength: 1600,
   channelCount: 1,
 };
+
+/** Longer than the gap that switching to a Bluetooth microphone causes. */
+const STALL_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface PhoneMicrophoneConfig {
   platform: PhonePlatform;
@@ -34,6 +38,7 @@ function assertSuccess(method: string, result: Result<unknown>): void {
 export class PhoneMicrophone implements Microphone {
   private listener: CaptureListener | null = null;
   private isRecorderRunning = false;
+  private stallTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly permission: Permissions.Permission;
   private readonly commands = new SerialQueue();
   private readonly client: AudioClient = {
@@ -107,8 +112,10 @@ export class PhoneMicrophone implements Microphone {
     await session.acquireSession(this.client);
     const subscribeResult = recorder.onAudioReady(
       CAPTURE_FORMAT,
-      ({ buffer, numFrames }) =>
-        listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames)),
+      ({ buffer, numFrames }) => {
+        this.restartStallTimer();
+        listener.onSamples(buffer.getChannelData(0).subarray(0, numFrames));
+      },
     );
     assertSuccess('onAudioReady', subscribeResult);
     assertSuccess('start', await recorder.start());
@@ -123,6 +130,7 @@ export class PhoneMicrophone implements Microphone {
     }
     // Stopping flushes a last partial buffer, so unsubscribe afterwards.
     this.config.recorder.clearOnAudioReady();
+    clearTimeout(this.stallTimer);
   }
 
   private async releaseMicrophone(): Promise<void> {
@@ -132,6 +140,24 @@ export class PhoneMicrophone implements Microphone {
     } finally {
       await this.config.session.releaseSession(this.client);
     }
+  }
+
+  private restartStallTimer(): void {
+    clearTimeout(this.stallTimer);
+    this.stallTimer = setTimeout(() => this.handleStall(), STALL_TIMEOUT_MS);
+  }
+
+  /** The library emits no event when its restart after a route change fails. */
+  private handleStall(): Promise<void> {
+    return this.commands.runTask(async () => {
+      const { listener } = this;
+      if (listener && this.isRecorderRunning) {
+        await this.stopRecorder();
+        await this.startRecorder(listener).catch(() =>
+          listener.onInterruption(),
+        );
+      }
+    });
   }
 
   private handleInterruption(): Promise<void> {
