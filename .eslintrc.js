@@ -59,6 +59,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   env: { es2022: true },
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['build/', 'third_party/', '**/nitrogen/generated/', 'Pods/'],
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
