@@ -21,7 +21,8 @@ export function synthesizeTone(
     const envelope =
       (0.55 + 0.45 * sin(2 * PI * SYLLABLES_PER_SECOND * time)) *
       (0.6 + 0.35 * sin(time * 1.3) * sin(time * 0.37));
-    samples[index] = 0.4 * envelope * sin(2 * PI * pitchHz * time);
+    samples[index] =
+      (0.008 + 0.45 * envelope ** 3) * sin(2 * PI * pitchHz * time);
   }
   return samples;
 }
