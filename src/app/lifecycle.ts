@@ -52,6 +52,7 @@ export async function startServices(
     // The notebook must open even on a full disk, where these steps can fail.
     await runStep().catch(onError);
   }
+  services.compression.requestCompression();
   device.shareInbox.addFilesListener(files => {
     services.imports.importFiles(files).catch(onError);
   });

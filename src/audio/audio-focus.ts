@@ -5,6 +5,8 @@ import { Emitter } from '../common/emitter';
 export interface AudioFocusHolder {
   /** Stops the holder's audio. Without it, the holder cannot be interrupted. */
   onFocusLoss?(): Promise<void>;
+  /** A holder that pauses must emit `changes` when this value changes. */
+  isPaused?(): boolean;
 }
 
 export class AudioFocus {
@@ -12,7 +14,7 @@ export class AudioFocus {
   private holder: AudioFocusHolder | null = null;
 
   isInUse(): boolean {
-    return this.holder !== null;
+    return this.holder !== null && !this.holder.isPaused?.();
   }
 
   /** Resolves once the previous holder is silent. Rejects during capture. */

@@ -5,6 +5,7 @@ import { SerialQueue } from '../common/serial-queue';
 import { SECOND_MS } from '../common/units';
 import type { Device } from '../device/device';
 import type { PlayerStatus } from '../device/player';
+import { getText } from '../i18n/text';
 import type { NoteStore } from '../notes/note-store';
 import type { AudioFocus, AudioFocusHolder } from './audio-focus';
 import { resolveDataPath } from './audio-paths';
@@ -36,12 +37,14 @@ export class PlaybackService {
   // Unloading also removes the lock screen's Play button during a recording.
   private readonly focusHolder: AudioFocusHolder = {
     onFocusLoss: () => this.commands.runTask(() => this.unloadTrack()),
+    isPaused: () => !this.state.getState().isPlaying,
   };
 
   constructor(private readonly config: PlaybackServiceConfig) {
     config.device.player.addStatusListener(status => {
       if (this.isTrackLoaded) {
         this.state.setState(status);
+        config.audioFocus.changes.emitEvent();
       }
     });
   }
@@ -54,7 +57,7 @@ export class PlaybackService {
       if (note.audioPath === '') {
         throw new AppError('error.audioRemoved');
       }
-      await this.selectNote(noteId);
+      await this.selectNote(noteId, positionMs);
       const durationMs = note.durationSec * SECOND_MS;
       const requestedMs = positionMs ?? this.state.getState().positionMs;
       const startMs =
@@ -66,7 +69,8 @@ export class PlaybackService {
           const path = resolveDataPath(device.fileSystem, note.audioPath);
           await device.player.loadTrack({
             path,
-            title: note.title,
+            // The lock screen shows it, and a note's title can be private.
+            title: getText('recorder.defaultTitle'),
             durationMs,
           });
           await device.player.setPlaybackRate(this.state.getState().rate);
@@ -92,8 +96,7 @@ export class PlaybackService {
   /** Moves the position without starting or pausing playback. */
   seekNote(noteId: string, positionMs: number): Promise<void> {
     return this.commands.runTask(async () => {
-      await this.selectNote(noteId);
-      this.state.setState({ positionMs });
+      await this.selectNote(noteId, positionMs);
       if (this.isTrackLoaded) {
         await this.config.device.player.seekToPosition(positionMs);
       }
@@ -118,10 +121,16 @@ export class PlaybackService {
     });
   }
 
-  private async selectNote(noteId: string | null): Promise<void> {
+  /** Sets both fields at once, so a screen never follows a transient position. */
+  private async selectNote(
+    noteId: string | null,
+    positionMs?: number,
+  ): Promise<void> {
     if (this.state.getState().noteId !== noteId) {
       await this.unloadTrack();
-      this.state.setState({ noteId, positionMs: 0 });
+      this.state.setState({ noteId, positionMs: positionMs ?? 0 });
+    } else if (positionMs !== undefined) {
+      this.state.setState({ positionMs });
     }
   }
 

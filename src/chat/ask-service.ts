@@ -38,7 +38,7 @@ export interface AskState {
 
 const IDLE_STATE: AskState = { phase: 'idle', conversationId: null, text: '' };
 
-function parseQuestion(input: string): MessageContent {
+export function parseQuestion(input: string): MessageContent {
   const text = input.trim();
   if (text === '') {
     throw new AppError('error.questionEmpty');

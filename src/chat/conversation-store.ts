@@ -99,13 +99,12 @@ export class ConversationStore {
   }
 
   async deleteConversation(conversationId: string): Promise<void> {
-    await this.database.runTransaction(
+    await this.database.runErasingTransaction(
       getChangeKeys(conversationId),
       transaction =>
         transaction.executeSql('DELETE FROM conversations WHERE id = ?', [
           conversationId,
         ]),
     );
-    await this.database.purgeDeletedData();
   }
 }

@@ -1,14 +1,17 @@
 /** Resolves stored messages against the notebook as it is now. */
-import { getText } from '../i18n/text';
+import { getText, localeStore } from '../i18n/text';
 import type { SqlExecutor } from '../storage/sql-executor';
+import { extractTerms } from '../text/normalizer';
+import { detectLanguage } from '../text/stop-words';
 import { truncateWords } from '../text/word-count';
 import { formatMarker } from './citation-markers';
 import type { Citation, Message } from './types';
 
-type MessageRow = Omit<Message, 'citations'>;
+type MessageRow = Omit<Message, 'citations' | 'language'>;
 
 interface CitationRow extends Omit<Citation, 'isDeleted'> {
   messageId: string;
+  language: string | null;
   /** The cited segment and the next, for a 'quote' message. */
   passage: string | null;
 }
@@ -37,7 +40,7 @@ const CITATIONS_SQL = `
       OR (segments.startMs < cited.endMs AND segments.endMs > cited.startMs)
     )
   )
-  SELECT messageId, n, noteId, title AS noteTitle, segmentIndex, startMs,
+  SELECT messageId, n, noteId, title AS noteTitle, language, segmentIndex, startMs,
     CASE kind WHEN 'quote' THEN (
       SELECT trim(group_concat(text, ' ' ORDER BY [index])) FROM segments
       WHERE segments.noteId = overlaps.noteId
@@ -96,11 +99,19 @@ export async function resolveMessages(
   const citationRows = await database.executeSql<CitationRow>(CITATIONS_SQL, [
     conversationId,
   ]);
+  const questionLanguages = [
+    ...new Set(citationRows.flatMap(row => row.language ?? [])),
+    localeStore.getState().language,
+  ];
   return messageRows.map(message => {
     const citations = citationRows.filter(row => row.messageId === message.id);
     return {
       ...message,
       text: resolveText(message, citations),
+      language:
+        message.kind === 'question'
+          ? detectLanguage(extractTerms(message.text), questionLanguages)
+          : (citations[0]?.language ?? null),
       citations: citations.map(parseCitationRow),
     };
   });

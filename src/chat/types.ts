@@ -49,6 +49,8 @@ export interface Message {
   role: 'user' | 'assistant';
   kind: MessageKind;
   text: string;
+  /** Selects the voice for Read aloud. Null means the interface language. */
+  language: string | null;
   citations: Citation[];
   createdAt: string;
 }

@@ -19,6 +19,9 @@ const IDLE_UNLOAD_DELAY_MS = 2 * MINUTE_MS;
 /** Bridges consecutive jobs: no new task can start from the background. */
 const LEASE_RELEASE_DELAY_MS = 2 * SECOND_MS;
 
+/** Control Centre and system prompts should not cost a reload onto the CPU. */
+const BACKGROUND_SETTLE_DELAY_MS = 2 * SECOND_MS;
+
 export interface EngineSchedulerConfig {
   device: Pick<
     Device,
@@ -36,6 +39,8 @@ export class EngineScheduler {
   /** Non-null while a step or an unload is using the engines. */
   private engineUser: AbortController | null = null;
   private idleTimers: ReturnType<typeof setTimeout>[] = [];
+  /** Non-null from leaving the foreground until work may continue. */
+  private settleTimer: ReturnType<typeof setTimeout> | null = null;
   private readonly stateChanges = new Emitter();
   private readonly modelLoader: ModelLoader;
   private readonly lease: BackgroundLease;
@@ -167,7 +172,9 @@ export class EngineScheduler {
     return (
       systemInfo.platform !== 'ios' ||
       device.systemMonitor.isForeground() ||
-      (this.lease.isActive() && !audioFocus.isInUse())
+      (this.lease.isActive() &&
+        !audioFocus.isInUse() &&
+        this.settleTimer === null)
     );
   }
 
@@ -200,6 +207,10 @@ export class EngineScheduler {
     } else if (this.config.systemInfo.platform === 'ios') {
       // The step may be using Metal. It runs again on the CPU, or later.
       this.engineUser?.abort();
+      this.settleTimer ??= setTimeout(() => {
+        this.settleTimer = null;
+        this.stateChanges.emitEvent();
+      }, BACKGROUND_SETTLE_DELAY_MS);
     }
     this.stateChanges.emitEvent();
   }

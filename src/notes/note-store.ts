@@ -104,17 +104,20 @@ export class NoteStore {
 
   async renameNote(noteId: string, input: string): Promise<void> {
     const title = parseTitle(input);
-    await this.database.runTransaction([['notes']], async transaction => {
-      if (
-        !(await updateNoteRow(transaction, noteId, {
-          title,
-          titleIsAuto: false,
-        }))
-      ) {
-        throw new AppError('error.noteMissing');
-      }
-      await indexTitle(transaction, noteId);
-    });
+    await this.database.runErasingTransaction(
+      [['notes']],
+      async transaction => {
+        if (
+          !(await updateNoteRow(transaction, noteId, {
+            title,
+            titleIsAuto: false,
+          }))
+        ) {
+          throw new AppError('error.noteMissing');
+        }
+        await indexTitle(transaction, noteId);
+      },
+    );
   }
 
   /** Has no effect once the user has edited the title. */
@@ -147,7 +150,7 @@ export class NoteStore {
 
   /** Returns the audio paths that the deleted notes referenced. */
   async deleteNotes(noteIds: readonly string[]): Promise<string[]> {
-    const rows = await this.database.runTransaction(
+    const rows = await this.database.runErasingTransaction(
       [['notes'], ['messages']],
       async transaction => {
         const audioRows = await transaction.executeSql<Pick<Note, 'audioPath'>>(
@@ -160,7 +163,6 @@ export class NoteStore {
         return audioRows;
       },
     );
-    await this.database.purgeDeletedData();
     return rows.map(row => row.audioPath);
   }
 

@@ -70,7 +70,7 @@ export class TranscriptStore {
 
   /** Changes text only. Times and indexes stay, so citations stay valid. */
   editSegments(noteId: string, edits: readonly SegmentEdit[]): Promise<void> {
-    return this.database.runTransaction(
+    return this.database.runErasingTransaction(
       getChangeKeys(noteId),
       async transaction => {
         for (const edit of edits) {
@@ -92,7 +92,7 @@ export class TranscriptStore {
 
   /** Deletes the transcript and returns the note to the transcription queue. */
   resetTranscript(noteId: string, requestedLanguage: string): Promise<void> {
-    return this.database.runTransaction(
+    return this.database.runErasingTransaction(
       getChangeKeys(noteId),
       async transaction => {
         await transaction.executeSql('DELETE FROM segments WHERE noteId = ?', [

@@ -96,13 +96,11 @@ describe('the database files', () => {
       { index: 0, text: 'Hi' },
     ]);
     await notebook.notes.renameNote(note.id, 'Renamed');
-    await notebook.database.purgeDeletedData();
     expect(listStoredSecrets()).toEqual([outputWord]);
   });
 
   test('contain no word of a reset transcript', async () => {
     await notebook.transcripts.resetTranscript(note.id, 'de');
-    await notebook.database.purgeDeletedData();
     expect(listStoredSecrets()).not.toContain(segmentWord);
   });
 });

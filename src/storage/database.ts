@@ -114,6 +114,16 @@ export class Database implements SqlExecutor {
     return result;
   }
 
+  /** Like `runTransaction`, for work that deletes or overwrites the user's text. */
+  async runErasingTransaction<Result>(
+    changeKeys: readonly ChangeKey[],
+    work: (transaction: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await this.runTransaction(changeKeys, work);
+    await this.purgeDeletedData();
+    return result;
+  }
+
   /** Empties the write-ahead log, which still holds deleted text. */
   async purgeDeletedData(): Promise<void> {
     await this.executeSql('PRAGMA wal_checkpoint(TRUNCATE)');
