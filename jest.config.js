@@ -25,7 +25,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,bench,scripts,test}/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/test/(runtime|models)/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(runtime|crash|models)/'],
     },
   ],
 };
