@@ -13,6 +13,8 @@ include(ccache.cmake)
 set(CMAKE_POSITION_INDEPENDENT_CODE ON)
 set(CMAKE_OPTIMIZE_DEPENDENCIES ON)
 add_compile_options(-fvisibility=hidden)
+# The equivalent of __wrap___cxa_atexit in NodeHost.cpp.
+add_compile_options($<$<COMPILE_LANG_AND_ID:CXX,AppleClang>:-fno-c++-static-destructors>)
 if(CMAKE_SYSTEM_PROCESSOR STREQUAL "x86_64")
   # The addon runs where it is built. Unlike arm64, baseline x86-64 has no FMA.
   add_compile_options(-march=native)
@@ -58,6 +60,8 @@ function(add_addon name core)
   if(APPLE)
     # The node executable provides the Node-API symbols.
     target_link_options(${name} PRIVATE -undefined dynamic_lookup)
+  else()
+    target_link_options(${name} PRIVATE LINKER:--wrap=__cxa_atexit)
   endif()
 endfunction()
 

@@ -20,3 +20,13 @@ test('a process finishes its pending calls and exits without engine logs', async
 
   assert.deepEqual(output, { stdout: 'Done', stderr: '' });
 });
+
+test('process.exit during a call keeps its exit code', async () => {
+  const modelPath = await writeQwenModel({ shape: 'minimal' });
+  const scriptPath = path.join(__dirname, 'support/exit-during-call.ts');
+
+  await assert.rejects(
+    runProgram(process.execPath, ['--import', 'tsx', scriptPath, modelPath]),
+    { code: 7 },
+  );
+});

@@ -74,6 +74,11 @@ struct NodeHost {
 
 } // namespace
 
+// Skips the addon's static destructors, because process.exit() does not stop the worker threads.
+extern "C" int __wrap___cxa_atexit(void (*)(void*), void*, void*) {
+  return 0;
+}
+
 NAPI_MODULE_INIT() {
   // Never deleted: JSI values must not be released after Node has destroyed `env`.
   auto* host = new NodeHost;
