@@ -28,6 +28,7 @@ export class SimulatedSystemMonitor implements SystemMonitor {
       totalMemoryBytes: 8 * GIGABYTE,
       performanceCoreCount: 2,
       hasInt8MatrixMultiply: false,
+      hasSupportedGpu: false,
       ...overrides,
     };
   }

@@ -13,6 +13,8 @@ export interface SystemInfo {
   performanceCoreCount: number;
   /** True when the CPU has the ARM i8mm matrix instructions. */
   hasInt8MatrixMultiply: boolean;
+  /** True when the engines' Metal kernels can run: an A14 chip or later. */
+  hasSupportedGpu: boolean;
 }
 
 export interface ResourceStatus {

@@ -100,7 +100,7 @@ export function createPhoneAdapters(libraries: PhoneLibraries): PhoneAdapters {
       permissions,
     ),
     filePicker: createPhoneFilePicker(libraries.picker, createExternalFile),
-    shareSheet: createPhoneShareSheet(libraries.share, fileSystem),
+    shareSheet: createPhoneShareSheet(libraries.share),
     shareInbox: createPhoneShareInbox(system, createExternalFile),
     clipboard: { copyText: async text => libraries.clipboard.setString(text) },
     systemMonitor: createPhoneSystemMonitor(system, libraries.appState),

@@ -41,6 +41,7 @@ export class FakeSystemModule {
       totalMemoryBytes: 8e9,
       performanceCoreCount: 2,
       hasInt8MatrixMultiply: false,
+      hasSupportedGpu: false,
     };
   }
 

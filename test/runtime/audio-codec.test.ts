@@ -152,3 +152,13 @@ test('encodeAac rejects an unwritable destination', async () => {
   await assert.rejects(audioCodec.encodeAac(sourcePath, path, 32_000));
   assert.equal(existsSync(path), false);
 });
+
+test('an aborted encodeAac rejects and leaves no file', async () => {
+  const sourcePath = await synthesizeAudio('tone.wav', 'sine=d=10');
+  const path = createTemporaryPath('aborted.m4a');
+  await assert.rejects(
+    audioCodec.encodeAac(sourcePath, path, 32_000, AbortSignal.abort()),
+    /aborted/,
+  );
+  assert.equal(existsSync(path), false);
+});

@@ -14,19 +14,19 @@ export type RuntimeAdapters = Pick<
 /** Settles only once the engine is idle, so the caller can hand it on. */
 async function runAbortable<Result>(
   runtime: ModelRuntime,
-  signal: AbortSignal,
+  signal: AbortSignal | undefined,
   startCall: (token: CancellationToken) => Promise<Result>,
 ): Promise<Result> {
   const token = runtime.createCancellationToken();
   const requestCancellation = (): void => token.requestCancellation();
-  if (signal.aborted) {
+  if (signal?.aborted) {
     requestCancellation();
   }
-  signal.addEventListener('abort', requestCancellation);
+  signal?.addEventListener('abort', requestCancellation);
   try {
     return await startCall(token);
   } finally {
-    signal.removeEventListener('abort', requestCancellation);
+    signal?.removeEventListener('abort', requestCancellation);
   }
 }
 
@@ -84,9 +84,14 @@ function createGenerator(runtime: ModelRuntime): Generator {
 function createAudioCodec(runtime: ModelRuntime): AudioCodec {
   return {
     measureDurationMs: path => runtime.measureDurationMs(path),
-    measureLevels: (path, bucketMs) => runtime.measureLevels(path, bucketMs),
-    encodeAac: (sourcePath, destinationPath, bitsPerSecond) =>
-      runtime.encodeAac(sourcePath, destinationPath, bitsPerSecond),
+    measureLevels: (path, bucketMs, signal) =>
+      runAbortable(runtime, signal, token =>
+        runtime.measureLevels(path, bucketMs, token),
+      ),
+    encodeAac: (sourcePath, destinationPath, bitsPerSecond, signal) =>
+      runAbortable(runtime, signal, token =>
+        runtime.encodeAac(sourcePath, destinationPath, bitsPerSecond, token),
+      ),
   };
 }
 
