@@ -122,7 +122,9 @@ describe('memory', () => {
 
 describe('on iOS in the background', () => {
   test('a step restarts on the CPU under a background task', async () => {
-    const app = await startTestApp({ systemInfo: { platform: 'ios' } });
+    const app = await startTestApp({
+      systemInfo: { platform: 'ios', hasSupportedGpu: true },
+    });
     const { gpuUsage, completion } = await startSuspendableJob(app);
 
     app.device.systemMonitor.setForeground(false);
@@ -138,7 +140,9 @@ describe('on iOS in the background', () => {
     ],
     ['while audio is active', app => app.audioFocus.acquireFocus({})],
   ])('a step waits for the foreground %s', async (_, prepareApp) => {
-    const app = await startTestApp({ systemInfo: { platform: 'ios' } });
+    const app = await startTestApp({
+      systemInfo: { platform: 'ios', hasSupportedGpu: true },
+    });
     await prepareApp(app);
     const { gpuUsage, completion } = await startSuspendableJob(app);
 

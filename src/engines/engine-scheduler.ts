@@ -37,7 +37,7 @@ export class EngineScheduler {
   /** Ordered by priority, then by arrival. Only the first may run a step. */
   private jobs: JobOptions[] = [];
   /** Non-null while a step or an unload is using the engines. */
-  private engineUser: AbortController | null = null;
+  private activeStepController: AbortController | null = null;
   private idleTimers: ReturnType<typeof setTimeout>[] = [];
   /** Non-null from leaving the foreground until work may continue. */
   private settleTimer: ReturnType<typeof setTimeout> | null = null;
@@ -55,10 +55,10 @@ export class EngineScheduler {
     this.lease = new BackgroundLease({
       backgroundTasks: device.backgroundTasks,
       kind: 'processing',
-      onChange: () => this.handlePermissionChange(),
+      onChange: () => this.handleComputeAllowedChange(),
       onError,
     });
-    audioFocus.changes.addListener(() => this.handlePermissionChange());
+    audioFocus.changes.addListener(() => this.handleComputeAllowedChange());
     device.systemMonitor.addForegroundListener(isForeground =>
       this.handleForegroundChange(isForeground),
     );
@@ -85,6 +85,10 @@ export class EngineScheduler {
       removeAbortListener();
       this.removeJob(job);
     }
+  }
+
+  hasJobFor(modelKind: JobOptions['modelKind']): boolean {
+    return this.jobs.some(job => job.modelKind === modelKind);
   }
 
   /** Frees the models and the background task now. Call it with no job left. */
@@ -123,7 +127,11 @@ export class EngineScheduler {
   ): Promise<Result> {
     while (true) {
       assertNotAborted(job.signal);
-      if (this.engineUser || this.jobs[0] !== job || !this.isComputeAllowed()) {
+      if (
+        this.activeStepController ||
+        this.jobs[0] !== job ||
+        !this.isComputeAllowed()
+      ) {
         await this.stateChanges.waitForEvent();
         continue;
       }
@@ -131,7 +139,7 @@ export class EngineScheduler {
       const removeAbortListener = addAbortListener(job.signal, () =>
         controller.abort(),
       );
-      this.engineUser = controller;
+      this.activeStepController = controller;
       try {
         await this.modelLoader.ensureModelLoaded(
           job.modelKind,
@@ -145,23 +153,23 @@ export class EngineScheduler {
         }
       } finally {
         removeAbortListener();
-        this.engineUser = null;
+        this.activeStepController = null;
         this.stateChanges.emitEvent();
       }
     }
   }
 
   private async unloadUnusedModels(): Promise<void> {
-    while (this.engineUser) {
+    while (this.activeStepController) {
       await this.stateChanges.waitForEvent();
     }
-    this.engineUser = new AbortController();
+    this.activeStepController = new AbortController();
     try {
       await this.modelLoader.unloadModels(
         this.jobs.find(job => !job.signal.aborted)?.modelKind,
       );
     } finally {
-      this.engineUser = null;
+      this.activeStepController = null;
       this.stateChanges.emitEvent();
     }
   }
@@ -180,7 +188,7 @@ export class EngineScheduler {
 
   private isGpuAllowed(): boolean {
     const { device, systemInfo } = this.config;
-    return systemInfo.platform === 'ios' && device.systemMonitor.isForeground();
+    return systemInfo.hasSupportedGpu && device.systemMonitor.isForeground();
   }
 
   private acquireLeaseIfNeeded(): void {
@@ -192,9 +200,9 @@ export class EngineScheduler {
     }
   }
 
-  private handlePermissionChange(): void {
+  private handleComputeAllowedChange(): void {
     if (!this.isComputeAllowed()) {
-      this.engineUser?.abort();
+      this.activeStepController?.abort();
     }
     this.stateChanges.emitEvent();
   }
@@ -206,7 +214,7 @@ export class EngineScheduler {
       this.unloadUnusedModels().catch(this.config.onError);
     } else if (this.config.systemInfo.platform === 'ios') {
       // The step may be using Metal. It runs again on the CPU, or later.
-      this.engineUser?.abort();
+      this.activeStepController?.abort();
       this.settleTimer ??= setTimeout(() => {
         this.settleTimer = null;
         this.stateChanges.emitEvent();

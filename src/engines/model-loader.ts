@@ -15,6 +15,10 @@ export function hasAmpleMemory(systemInfo: SystemInfo): boolean {
   return systemInfo.totalMemoryBytes >= AMPLE_MEMORY_BYTES;
 }
 
+export function selectThreadCount(systemInfo: SystemInfo): number {
+  return Math.min(systemInfo.performanceCoreCount, MAX_THREAD_COUNT);
+}
+
 export interface ModelLoaderConfig {
   engines: Record<ModelKind, Engine>;
   models: ModelProvider;
@@ -42,10 +46,7 @@ export class ModelLoader {
       await this.unloadModels();
     }
     this.loadedModels.delete(kind);
-    const threadCount = Math.min(
-      systemInfo.performanceCoreCount,
-      MAX_THREAD_COUNT,
-    );
+    const threadCount = selectThreadCount(systemInfo);
     try {
       await engines[kind].loadModel(path, {
         threadCount,

@@ -1,6 +1,8 @@
 /** Decides when transcribing during a recording is safe for the recording. */
 import type { Device } from '../device/device';
 import type { SystemInfo } from '../device/system';
+import type { EngineScheduler } from '../engines/engine-scheduler';
+import { hasAmpleMemory } from '../engines/model-loader';
 import type { ModelProvider } from '../engines/types';
 
 /** Present while live transcription runs, so it outlives a crash. */
@@ -11,6 +13,7 @@ export interface LivePolicyConfig {
   device: Pick<Device, 'keyValueStore' | 'systemMonitor'>;
   systemInfo: SystemInfo;
   models: ModelProvider;
+  scheduler: EngineScheduler;
 }
 
 export class LivePolicy {
@@ -51,6 +54,10 @@ export class LivePolicy {
       status.isBatteryLow ||
       status.isMemoryLow
     ) {
+      return false;
+    }
+    // With room for one model, each window would evict the language model.
+    if (!hasAmpleMemory(systemInfo) && this.config.scheduler.hasJobFor('llm')) {
       return false;
     }
     if (device.systemMonitor.isForeground()) {

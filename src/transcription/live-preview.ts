@@ -22,7 +22,7 @@ export class LivePreview {
 
   /** Transcribes one preview window. Returns true at the end of the file. */
   async extendPreview(job: EngineJob): Promise<boolean> {
-    const plan = await this.session.planWindow(job, {
+    const plan = await this.session.planWindow({
       startMs: Math.max(this.closedUntilMs, this.session.transcribedMs),
       maxWindowMs: MAX_PREVIEW_WINDOW_MS,
     });

@@ -100,6 +100,18 @@ describe('it stands down and the queue finishes the note', () => {
   });
 });
 
+test('it resumes some time after a memory warning', async () => {
+  const app = await startTestApp();
+  await app.recorder.startRecording();
+  app.device.systemMonitor.sendMemoryWarning();
+
+  await speakUntilWindowSaved(app);
+
+  expect(app.recorder.state.getState().durationMs).toBeGreaterThanOrEqual(
+    60_000,
+  );
+});
+
 test('an engine failure does not stop the recording', async () => {
   const app = await startTestApp();
   app.engines.transcriber.overrideTranscript = () => {

@@ -1,13 +1,13 @@
 /**
  * Transcribes the growing file of the running recording. It only reads, so on
- * any trouble it stops and the queue finishes the note later.
+ * any error it stops and the queue finishes the note later.
  */
 import { createStore } from 'zustand/vanilla';
 import { Emitter } from '../common/emitter';
 import { SECOND_MS } from '../common/units';
 import type { Device } from '../device/device';
 import type { EngineScheduler } from '../engines/engine-scheduler';
-import type { EngineJob, ModelProvider } from '../engines/types';
+import type { ModelProvider } from '../engines/types';
 import type { NoteStore } from '../notes/note-store';
 import type { SegmentContent } from '../notes/types';
 import type { RecordingService } from '../recording/recording-service';
@@ -17,6 +17,7 @@ import { runNoteSession, type NoteSessionConfig } from './note-session';
 import type { TranscriptionSession } from './transcription-session';
 
 const UPDATE_INTERVAL_MS = 3 * SECOND_MS;
+const MEMORY_WARNING_BACKOFF_MS = 60 * SECOND_MS;
 
 export interface LiveState {
   status: 'off' | 'active' | 'deferred' | 'modelMissing' | 'skippedAfterCrash';
@@ -35,9 +36,9 @@ export interface LiveTranscriptionConfig extends NoteSessionConfig {
 
 interface LiveRun {
   noteId: string;
-  /** Aborted at Stop. A window that is being saved still finishes. */
-  previewController: AbortController;
-  windowController: AbortController;
+  /** The recording position before which no engine work starts. */
+  deferredUntilMs: number;
+  latestJob: { controller: AbortController; isPreview: boolean } | null;
 }
 
 export class LiveTranscriptionService {
@@ -54,7 +55,10 @@ export class LiveTranscriptionService {
   constructor(private readonly config: LiveTranscriptionConfig) {
     config.recorder.state.subscribe(({ noteId, phase }) => {
       if (phase === 'stopping') {
-        this.currentRun?.previewController.abort();
+        // A window that is being saved finishes, since the queue needs it too.
+        if (this.currentRun?.latestJob?.isPreview) {
+          this.abortLatestJob();
+        }
         this.currentRun = null;
       } else if (phase === 'idle') {
         this.state.setState({ status: 'off', previewSegments: [] });
@@ -65,6 +69,10 @@ export class LiveTranscriptionService {
     });
     config.device.systemMonitor.addMemoryWarningListener(() =>
       this.handleMemoryWarning(),
+    );
+    // The policy decides anew whether work may continue.
+    config.device.systemMonitor.addForegroundListener(() =>
+      this.abortLatestJob(),
     );
   }
 
@@ -77,11 +85,7 @@ export class LiveTranscriptionService {
   }
 
   private startRun(noteId: string): void {
-    const run = {
-      noteId,
-      previewController: new AbortController(),
-      windowController: new AbortController(),
-    };
+    const run: LiveRun = { noteId, deferredUntilMs: 0, latestJob: null };
     this.currentRun = run;
     const completion = this.transcribeRecording(run)
       // The queue repeats the work and reports a failure on the note.
@@ -126,53 +130,55 @@ export class LiveTranscriptionService {
   ): Promise<void> {
     const preview = new LivePreview(session);
     while (this.currentRun === run) {
-      const nextUpdateMs =
-        this.config.recorder.state.getState().durationMs + UPDATE_INTERVAL_MS;
-      const isAllowed = await this.config.policy.canTranscribeNow();
-      const isUpToDate =
-        !isAllowed || (await this.transcribeNextWindow(run, session, preview));
+      const { durationMs } = this.config.recorder.state.getState();
+      const isAllowed =
+        durationMs >= run.deferredUntilMs &&
+        (await this.config.policy.canTranscribeNow());
+      const hasMoreWork =
+        isAllowed && (await this.transcribeNextWindow(run, session, preview));
       this.updateState(run, {
         status: isAllowed ? 'active' : 'deferred',
         previewSegments: preview.getSegments(),
       });
-      if (isUpToDate) {
-        await this.waitForAudio(run, nextUpdateMs);
+      if (!hasMoreWork) {
+        await this.waitForAudio(run, durationMs + UPDATE_INTERVAL_MS);
       }
     }
   }
 
-  /** Returns true when there is nothing more to do until new audio arrives. */
+  /** Returns false when there is nothing more to do until new audio arrives. */
   private async transcribeNextWindow(
     run: LiveRun,
     session: TranscriptionSession,
     preview: LivePreview,
   ): Promise<boolean> {
-    const isWindowSaved = await this.runJob(run.windowController, async job => {
-      const plan = await session.planWindow(job);
-      if (!plan.isAtEndOfFile) {
-        await session.saveWindow(job, plan);
-      }
-      return !plan.isAtEndOfFile;
-    });
-    if (isWindowSaved) {
+    const { device, scheduler } = this.config;
+    const controller = new AbortController();
+    run.latestJob = { controller, isPreview: true };
+    const plan = await session.planWindow();
+    const isPreview = plan.isAtEndOfFile;
+    run.latestJob.isPreview = isPreview;
+    if (
+      isPreview &&
+      !(this.isPreviewVisible && device.systemMonitor.isForeground())
+    ) {
       return false;
     }
-    const isPreviewNeeded =
-      this.isPreviewVisible && this.config.device.systemMonitor.isForeground();
-    return (
-      !isPreviewNeeded ||
-      this.runJob(run.previewController, job => preview.extendPreview(job))
-    );
-  }
-
-  private runJob(
-    { signal }: AbortController,
-    work: (job: EngineJob) => Promise<boolean>,
-  ): Promise<boolean> {
-    return this.config.scheduler.runJob(
-      { modelKind: 'stt', priority: 'live', signal },
-      work,
-    );
+    try {
+      const isAtEndOfFile = await scheduler.runJob(
+        { modelKind: 'stt', priority: 'live', signal: controller.signal },
+        job =>
+          isPreview
+            ? preview.extendPreview(job)
+            : session.saveWindow(job, plan),
+      );
+      return !isAtEndOfFile;
+    } catch (error) {
+      if (controller.signal.aborted) {
+        return false;
+      }
+      throw error;
+    }
   }
 
   private async waitForAudio(run: LiveRun, durationMs: number): Promise<void> {
@@ -186,8 +192,16 @@ export class LiveTranscriptionService {
 
   /** The system is about to kill the process, and the recording with it. */
   private handleMemoryWarning(): void {
-    this.currentRun?.previewController.abort();
-    this.currentRun?.windowController.abort();
+    if (this.currentRun) {
+      this.currentRun.deferredUntilMs =
+        this.config.recorder.state.getState().durationMs +
+        MEMORY_WARNING_BACKOFF_MS;
+      this.abortLatestJob();
+    }
+  }
+
+  private abortLatestJob(): void {
+    this.currentRun?.latestJob?.controller.abort();
   }
 
   private updateState(run: LiveRun, changes: Partial<LiveState>): void {

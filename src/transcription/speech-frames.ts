@@ -1,7 +1,7 @@
 /** Selects the 32 ms frames worth transcribing from their speech probabilities. */
 
 /** Lower than Silero's usual 0.5, so that distant speakers are kept. */
-const ONSET_PROBABILITY = 0.35;
+export const ONSET_PROBABILITY = 0.35;
 const SUSTAIN_PROBABILITY = 0.15;
 const MIN_ONSET_FRAME_COUNT = 3;
 /** Covers soft consonants that the detector misses at either end. */

@@ -90,6 +90,16 @@ test("the note's language is the one spoken longest", async () => {
   expect((await importSamples(app, THREE_WINDOWS)).note.language).toBe('de');
 });
 
+test('an unsure first detection does not decide the later windows', async () => {
+  transcriber.overrideTranscript = ({ ranges, language }) =>
+    language === 'auto' && {
+      language: ranges[0].startMs === 0 ? 'en' : 'hr',
+      languageProbability: 0.5,
+    };
+
+  expect((await importSamples(app, THREE_WINDOWS)).note.language).toBe('hr');
+});
+
 test('dictionary terms are passed as the hint', async () => {
   await app.dictionary.addTerm({ term: 'Kwame Osei' });
 

@@ -16,9 +16,12 @@ import type { TranscriptionSession } from './transcription-session';
 /** A watched note with less audio left than this overtakes generation. */
 const MAX_URGENT_AUDIO_MS = 2 * MINUTE_MS;
 
+/** Leading silence passes quickly, and alone would predict no wait at all. */
+const MIN_ESTIMATE_BASIS_MS = SECOND_MS;
+
 export interface QueueState {
   activeNoteId: string | null;
-  /** Null until the first window gives a speed. */
+  /** Null until enough work has been timed. */
   estimatedRemainingMs: number | null;
 }
 
@@ -50,8 +53,12 @@ export class TranscriptionQueue {
     this.worker = new WorkerLoop(() => this.processNextNote(), config.onError);
   }
 
-  async startQueue(): Promise<void> {
-    await this.store.recoverInterruptedNotes();
+  /** Call it once at launch, before `startQueue`. */
+  recoverQueue(): Promise<void> {
+    return this.store.recoverInterruptedNotes();
+  }
+
+  startQueue(): void {
     this.isEnabled = true;
     this.requestWork();
   }
@@ -170,7 +177,10 @@ export class TranscriptionQueue {
       );
       const remainingAudioMs = Math.max(0, durationMs - session.transcribedMs);
       this.state.setState({
-        estimatedRemainingMs: (remainingAudioMs * engineMs) / processedAudioMs,
+        estimatedRemainingMs:
+          engineMs < MIN_ESTIMATE_BASIS_MS
+            ? null
+            : (remainingAudioMs * engineMs) / processedAudioMs,
       });
       job.reportProgress(1 - remainingAudioMs / durationMs);
     });

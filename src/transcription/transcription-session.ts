@@ -1,7 +1,6 @@
 /** The window pipeline that the queue, live transcription and dictation share. */
-import { SECOND_MS } from '../common/units';
 import type { Device } from '../device/device';
-import type { AudioSource, WindowSegment } from '../device/transcriber';
+import type { AudioSource } from '../device/transcriber';
 import type { DictionaryStore } from '../dictionary/dictionary-store';
 import { buildPromptHint } from '../dictionary/prompt-hint';
 import { createTermCorrector } from '../dictionary/term-corrector';
@@ -9,7 +8,7 @@ import type { EngineJob } from '../engines/types';
 import type { SegmentContent } from '../notes/types';
 import type { SettingsStore } from '../settings/settings-store';
 import { SpeechMap } from './speech-map';
-import { decodeWindow } from './window-decoder';
+import { decodeWindow, type DecodedWindow } from './window-decoder';
 import {
   MAX_WINDOW_MS,
   planWindow,
@@ -22,9 +21,11 @@ import {
   sumDurationsMs,
 } from './window-timeline';
 
-/** More than padding plus Whisper's timestamp error, so words were left out. */
-const MIN_SKIPPED_TAIL_MS = 2 * SECOND_MS;
-const MIN_ADVANCE_MS = SECOND_MS;
+/** Undecoded speech longer than Whisper's timestamp error joins the next window. */
+const MIN_SKIPPED_SPEECH_MS = 500;
+/** At the end of the file it is decoded alone, where a fragment invites invention. */
+const MIN_SKIPPED_FINAL_SPEECH_MS = 1500;
+const MIN_ADVANCE_MS = 500;
 
 export interface TranscriptionSessionConfig {
   device: Pick<Device, 'transcriber'>;
@@ -47,20 +48,39 @@ export interface TranscriptionTarget {
 }
 
 interface Vocabulary {
+  /** The dictionary that the other fields were built from, serialized. */
+  termsJson: string;
   promptHint: string;
   correctTerms(text: string, language: string | null): string;
 }
 
 /** Returns where Whisper stopped early, or null if it reached the window's end. */
-function findEarlyStopMs(
+function findEarlyStopMs(plan: WindowPlan, decodedMs: number): number | null {
+  if (decodedMs === 0) {
+    return null;
+  }
+  const stopMs = Math.round(
+    mapOffsetToFile(plan.ranges, Math.max(decodedMs, MIN_ADVANCE_MS)),
+  );
+  const minSkippedMs = plan.isAtEndOfFile
+    ? MIN_SKIPPED_FINAL_SPEECH_MS
+    : MIN_SKIPPED_SPEECH_MS;
+  return plan.speechEndMs - stopMs >= minSkippedMs ? stopMs : null;
+}
+
+function buildSegments(
   plan: WindowPlan,
-  segments: readonly WindowSegment[],
-): number | null {
-  const decodedMs = segments.at(-1)?.endMs ?? 0;
-  const skippedMs = sumDurationsMs(plan.ranges) - decodedMs;
-  return decodedMs >= MIN_ADVANCE_MS && skippedMs >= MIN_SKIPPED_TAIL_MS
-    ? Math.round(mapOffsetToFile(plan.ranges, decodedMs))
-    : null;
+  { segments, language }: DecodedWindow,
+  vocabulary: Vocabulary,
+): SegmentContent[] {
+  return mapSegmentsToFile(plan.ranges, segments).map(
+    ({ startMs, endMs, text }) => ({
+      startMs,
+      endMs,
+      text: vocabulary.correctTerms(text, language),
+      language,
+    }),
+  );
 }
 
 export class TranscriptionSession {
@@ -68,7 +88,7 @@ export class TranscriptionSession {
   transcribedMs: number;
   private readonly speechMap: SpeechMap;
   private vocabulary: Vocabulary | null = null;
-  private previousLanguage: string | null;
+  private establishedLanguage: string | null;
 
   private constructor(
     private readonly config: TranscriptionSessionConfig,
@@ -76,7 +96,7 @@ export class TranscriptionSession {
     private readonly audio: AudioSource,
   ) {
     this.transcribedMs = target.transcribedMs;
-    this.previousLanguage = target.previousLanguage;
+    this.establishedLanguage = target.previousLanguage;
     this.speechMap = new SpeechMap(audio);
   }
 
@@ -99,34 +119,51 @@ export class TranscriptionSession {
   ): Promise<void> {
     let isFinished = false;
     while (!isFinished) {
-      isFinished = await this.saveWindow(job, await this.planWindow(job));
+      isFinished = await this.saveWindow(
+        job,
+        await job.runStep(() => this.planWindow()),
+      );
       onWindowSaved?.();
     }
   }
 
   /** By default, plans the window after the last saved one. */
   planWindow(
-    job: EngineJob,
     request: PlanRequest = {
       startMs: this.transcribedMs,
       maxWindowMs: MAX_WINDOW_MS,
     },
   ): Promise<WindowPlan> {
-    return job.runStep(() => planWindow(this.speechMap, request));
+    return planWindow(this.speechMap, request);
   }
 
   /** Transcribes and saves a window. Returns true at the end of the file. */
   async saveWindow(job: EngineJob, plan: WindowPlan): Promise<boolean> {
-    const { segments, earlyStopMs } = await this.transcribePlan(
-      job,
-      plan,
-      true,
+    if (plan.ranges.length === 0) {
+      await this.saveSegments([], plan.endMs);
+      return plan.isAtEndOfFile;
+    }
+    const vocabulary = await this.loadVocabulary(job);
+    const decoded = await this.decodePlan(job, plan, {
+      ...vocabulary,
+      isPreview: false,
+    });
+    if (!decoded) {
+      const maxWindowMs = sumDurationsMs(plan.ranges) / 2;
+      return this.saveWindow(
+        job,
+        await this.planWindow({ startMs: this.transcribedMs, maxWindowMs }),
+      );
+    }
+
+    const earlyStopMs = findEarlyStopMs(plan, decoded.decodedMs);
+    await this.saveSegments(
+      buildSegments(plan, decoded, vocabulary),
+      earlyStopMs ?? plan.endMs,
     );
-    const endMs = earlyStopMs ?? plan.endMs;
-    await this.target.saveSegments(segments, endMs);
-    this.transcribedMs = endMs;
-    this.previousLanguage = segments.at(-1)?.language ?? this.previousLanguage;
-    this.speechMap.discardBlocksBefore(endMs);
+    if (decoded.isLanguageConfident && decoded.segments.length > 0) {
+      this.establishedLanguage = decoded.language;
+    }
     return plan.isAtEndOfFile && earlyStopMs === null;
   }
 
@@ -135,20 +172,32 @@ export class TranscriptionSession {
     job: EngineJob,
     plan: WindowPlan,
   ): Promise<SegmentContent[]> {
-    return (await this.transcribePlan(job, plan, false)).segments;
+    if (plan.ranges.length === 0) {
+      return [];
+    }
+    const vocabulary = await this.loadVocabulary(job);
+    const decoded = await this.decodePlan(job, plan, {
+      ...vocabulary,
+      isPreview: true,
+    });
+    return decoded ? buildSegments(plan, decoded, vocabulary) : [];
   }
 
-  private async transcribePlan(
+  private async saveSegments(
+    segments: SegmentContent[],
+    endMs: number,
+  ): Promise<void> {
+    await this.target.saveSegments(segments, endMs);
+    this.transcribedMs = endMs;
+    this.speechMap.discardBlocksBefore(endMs);
+  }
+
+  private decodePlan(
     job: EngineJob,
     plan: WindowPlan,
-    allowRetries: boolean,
-  ): Promise<{ segments: SegmentContent[]; earlyStopMs: number | null }> {
-    if (plan.ranges.length === 0) {
-      return { segments: [], earlyStopMs: null };
-    }
-    this.vocabulary ??= await this.loadVocabulary(job);
-    const { promptHint, correctTerms } = this.vocabulary;
-    const { segments, language } = await decodeWindow(
+    { promptHint, isPreview }: { promptHint: string; isPreview: boolean },
+  ): Promise<DecodedWindow | null> {
+    return decodeWindow(
       request =>
         job.runStep(signal => this.audio.transcribeWindow(request, { signal })),
       {
@@ -156,32 +205,29 @@ export class TranscriptionSession {
         language:
           this.target.requestedLanguage ??
           this.config.settings.getSettings().language,
-        previousLanguage: this.previousLanguage,
+        establishedLanguage: this.establishedLanguage,
         promptHint,
-        allowRetries,
+        isPreview,
       },
     );
-    return {
-      segments: mapSegmentsToFile(plan.ranges, segments).map(
-        ({ startMs, endMs, text }) => ({
-          startMs,
-          endMs,
-          text: correctTerms(text, language),
-          language,
-        }),
-      ),
-      earlyStopMs: findEarlyStopMs(plan, segments),
-    };
   }
 
+  /** Rereads the dictionary, so a term added during a meeting applies at once. */
   private async loadVocabulary(job: EngineJob): Promise<Vocabulary> {
     const { device, dictionary } = this.config;
     const terms = await dictionary.listTerms();
-    return {
-      promptHint: await job.runStep(() =>
-        buildPromptHint(terms, texts => device.transcriber.countTokens(texts)),
-      ),
-      correctTerms: createTermCorrector(terms),
-    };
+    const termsJson = JSON.stringify(terms);
+    if (this.vocabulary?.termsJson !== termsJson) {
+      this.vocabulary = {
+        termsJson,
+        promptHint: await job.runStep(() =>
+          buildPromptHint(terms, texts =>
+            device.transcriber.countTokens(texts),
+          ),
+        ),
+        correctTerms: createTermCorrector(terms),
+      };
+    }
+    return this.vocabulary;
   }
 }

@@ -1,4 +1,4 @@
-/** Decodes a window quickly, and again with more care when the result is doubtful. */
+/** Decodes a window greedily, and again with beam search if confidence is low. */
 import { SECOND_MS } from '../common/units';
 import type {
   TimeRange,
@@ -6,13 +6,14 @@ import type {
   WindowSegment,
   WindowTranscript,
 } from '../device/transcriber';
-import { AUTO_LANGUAGE } from '../settings/languages';
-import { removeLoops } from './repetition';
 import {
-  reviewWindow,
-  selectBetterReview,
-  type WindowReview,
-} from './window-review';
+  classifyAttempt,
+  isFinalQuality,
+  joinTerms,
+  selectBestAttempt,
+  type DecodeAttempt,
+} from './decode-quality';
+import { removeLoops } from './repetition';
 import { sumDurationsMs } from './window-timeline';
 
 const FULL_AUDIO_CONTEXT_SIZE = 1500;
@@ -31,22 +32,27 @@ const MIN_TOKEN_COUNT = 48;
 
 const BEAM_SIZE = 5;
 const RETRY_TEMPERATURES = [0.2, 0.5, 0.8];
-/** A less certain detection does not override the previous window's language. */
-const MIN_LANGUAGE_SWITCH_PROBABILITY = 0.7;
+/** A less certain detection does not replace the established language. */
+const MIN_LANGUAGE_PROBABILITY = 0.7;
+const MIN_SPLITTABLE_WINDOW_MS = 10 * SECOND_MS;
 
 export interface DecodeRequest {
   ranges: TimeRange[];
-  /** A Whisper code, or AUTO_LANGUAGE. */
+  /** A Whisper code, or 'auto'. */
   language: string;
-  previousLanguage: string | null;
+  /** The last language that was detected confidently. */
+  establishedLanguage: string | null;
   promptHint: string;
-  /** False for live previews, which a careful pass replaces anyway. */
-  allowRetries: boolean;
+  /** A preview is never retried or split, since a saved window replaces it. */
+  isPreview: boolean;
 }
 
 export interface DecodedWindow {
   segments: WindowSegment[];
+  /** The window offset up to which the audio was decoded. */
+  decodedMs: number;
   language: string;
+  isLanguageConfident: boolean;
 }
 
 export type WindowTranscriber = (
@@ -88,7 +94,7 @@ function listRetryRequests(
   fastRequest: WindowRequest,
   language: string,
 ): WindowRequest[] {
-  const carefulRequest = {
+  const fullContextRequest = {
     ...fastRequest,
     language,
     audioContextSize: FULL_AUDIO_CONTEXT_SIZE,
@@ -96,49 +102,37 @@ function listRetryRequests(
   const promptHints = [...new Set([fastRequest.promptHint, ''])];
   return [
     ...promptHints.map(promptHint => ({
-      ...carefulRequest,
+      ...fullContextRequest,
       promptHint,
       beamSize: BEAM_SIZE,
     })),
     ...RETRY_TEMPERATURES.map(temperature => ({
-      ...carefulRequest,
+      ...fullContextRequest,
       promptHint: '',
       temperature,
     })),
   ];
 }
 
-function isLanguageSettled(
-  transcript: WindowTranscript,
-  previousLanguage: string | null,
-): boolean {
-  return (
-    transcript.language === previousLanguage ||
-    transcript.languageProbability >= MIN_LANGUAGE_SWITCH_PROBABILITY
-  );
-}
-
-async function transcribeInSettledLanguage(
+/** Repeats the decode when the detected language is not reliable. */
+async function resolveLanguage(
   transcribeWindow: WindowTranscriber,
   request: DecodeRequest,
-  fastRequest: WindowRequest,
+  transcript: WindowTranscript,
 ): Promise<WindowTranscript> {
-  const transcript = await transcribeWindow(fastRequest);
+  const { establishedLanguage, isPreview } = request;
+  const fastRequest = buildFastRequest(request);
   if (
-    request.language !== AUTO_LANGUAGE ||
-    isLanguageSettled(transcript, request.previousLanguage)
+    transcript.language === establishedLanguage ||
+    transcript.languageProbability >= MIN_LANGUAGE_PROBABILITY
   ) {
     return transcript;
   }
-  if (request.previousLanguage) {
-    return transcribeWindow({
-      ...fastRequest,
-      language: request.previousLanguage,
-    });
+  if (establishedLanguage !== null) {
+    return transcribeWindow({ ...fastRequest, language: establishedLanguage });
   }
   // Whisper learned to detect languages at the full context size.
-  return request.allowRetries &&
-    fastRequest.audioContextSize < FULL_AUDIO_CONTEXT_SIZE
+  return !isPreview && fastRequest.audioContextSize < FULL_AUDIO_CONTEXT_SIZE
     ? transcribeWindow({
         ...fastRequest,
         audioContextSize: FULL_AUDIO_CONTEXT_SIZE,
@@ -146,45 +140,77 @@ async function transcribeInSettledLanguage(
     : transcript;
 }
 
-async function retryUntilAcceptable(
-  transcribeWindow: WindowTranscriber,
-  requests: readonly WindowRequest[],
-  firstReview: WindowReview,
-): Promise<WindowReview> {
-  let bestReview = firstReview;
-  for (const request of requests) {
-    const review = reviewWindow(
-      await transcribeWindow(request),
-      request.promptHint,
-    );
-    bestReview = selectBetterReview(bestReview, review);
-    if (bestReview.verdict !== 'doubtful' && bestReview.verdict !== 'broken') {
-      break;
-    }
-  }
-  return bestReview;
+function needsShorterWindow(
+  request: DecodeRequest,
+  transcript: WindowTranscript,
+): boolean {
+  // A window gets one language, so speech in the other one would be translated.
+  const hasLanguageChanged =
+    request.establishedLanguage !== null &&
+    transcript.language !== request.establishedLanguage;
+  // Scripts such as Devanagari can use up the tokens before the first timestamp.
+  const hasNoResumePoint =
+    transcript.isTruncated && transcript.segments.length === 1;
+  const isSplittable =
+    !request.isPreview &&
+    sumDurationsMs(request.ranges) > MIN_SPLITTABLE_WINDOW_MS;
+  return isSplittable && (hasLanguageChanged || hasNoResumePoint);
 }
 
+/** A decoder loop varies between attempts. Real repetition does not. */
+function doAttemptsAgree(attempts: readonly DecodeAttempt[]): boolean {
+  const texts = attempts.map(attempt =>
+    joinTerms(attempt.segments.map(segment => segment.text).join(' ')),
+  );
+  return attempts.length > 1 && new Set(texts).size === 1;
+}
+
+/** Resolves null when the caller should try again with a shorter window. */
 export async function decodeWindow(
   transcribeWindow: WindowTranscriber,
   request: DecodeRequest,
-): Promise<DecodedWindow> {
+): Promise<DecodedWindow | null> {
   const fastRequest = buildFastRequest(request);
-  const transcript = await transcribeInSettledLanguage(
+  const firstTranscript = await transcribeWindow(fastRequest);
+  if (needsShorterWindow(request, firstTranscript)) {
+    return null;
+  }
+
+  const transcript = await resolveLanguage(
     transcribeWindow,
     request,
-    fastRequest,
+    firstTranscript,
   );
-  let review = reviewWindow(transcript, request.promptHint);
-  if (review.verdict !== 'confident' && request.allowRetries) {
-    review = await retryUntilAcceptable(
-      transcribeWindow,
-      listRetryRequests(fastRequest, transcript.language),
-      review,
-    );
+  const attempts = [classifyAttempt(transcript, request.promptHint)];
+  if (
+    !request.isPreview &&
+    selectBestAttempt(attempts).quality !== 'confident'
+  ) {
+    for (const retryRequest of listRetryRequests(
+      fastRequest,
+      transcript.language,
+    )) {
+      attempts.push(
+        classifyAttempt(
+          await transcribeWindow(retryRequest),
+          retryRequest.promptHint,
+        ),
+      );
+      if (isFinalQuality(selectBestAttempt(attempts).quality)) {
+        break;
+      }
+    }
   }
+
+  const { segments, decodedMs } = selectBestAttempt(attempts);
   return {
-    segments: review.verdict === 'noSpeech' ? [] : removeLoops(review.segments),
+    segments:
+      doAttemptsAgree(attempts) && !transcript.isTruncated
+        ? segments
+        : removeLoops(segments),
+    decodedMs,
     language: transcript.language,
+    isLanguageConfident:
+      transcript.languageProbability >= MIN_LANGUAGE_PROBABILITY,
   };
 }

@@ -1,6 +1,10 @@
 /** Packs speech into windows for Whisper, skipping silence and cutting at pauses. */
 import type { TimeRange } from '../device/transcriber';
-import { LOOKAHEAD_FRAME_COUNT, selectSpeechFrames } from './speech-frames';
+import {
+  LOOKAHEAD_FRAME_COUNT,
+  ONSET_PROBABILITY,
+  selectSpeechFrames,
+} from './speech-frames';
 import { BLOCK_FRAME_COUNT, FRAME_MS, type SpeechMap } from './speech-map';
 
 /** Under 30 s, so that Whisper can close the last segment with a timestamp. */
@@ -16,6 +20,8 @@ const EARLY_CUT_PENALTY = 0.35;
 export interface WindowPlan {
   /** Empty when the span holds no speech. */
   ranges: TimeRange[];
+  /** The file position at which the window's last word ends. */
+  speechEndMs: number;
   /** Where the next window's span starts. */
   endMs: number;
   /** True when the end of the file, rather than a cut, ended this window. */
@@ -123,11 +129,13 @@ export async function planWindow(
     const cutFrame = findWindowEnd(probabilities, frames, maxFrameCount);
     if (cutFrame !== null || block.length < BLOCK_FRAME_COUNT) {
       const endFrame = cutFrame ?? probabilities.length;
+      const windowFrames = frames.filter(frame => frame < endFrame);
+      const spokenFrames = windowFrames.filter(
+        frame => probabilities[frame]! >= ONSET_PROBABILITY,
+      );
       return {
-        ranges: convertFramesToRanges(
-          frames.filter(frame => frame < endFrame),
-          firstFrame,
-        ),
+        ranges: convertFramesToRanges(windowFrames, firstFrame),
+        speechEndMs: (firstFrame + (spokenFrames.at(-1) ?? 0)) * FRAME_MS,
         endMs: (firstFrame + endFrame) * FRAME_MS,
         isAtEndOfFile: cutFrame === null,
       };

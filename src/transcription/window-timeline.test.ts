@@ -7,7 +7,7 @@ const RANGES = [
 ];
 
 test.each([4700, 5000, 5300])(
-  'a boundary at %d ms, near the seam, leaves out the skipped silence',
+  'a boundary at %d ms, between two ranges, leaves out the skipped silence',
   boundaryMs => {
     const [first, second] = mapSegmentsToFile(RANGES, [
       { startMs: 0, endMs: boundaryMs },

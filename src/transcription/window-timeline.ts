@@ -7,7 +7,7 @@ import { FRAME_MS } from './speech-map';
  * Whisper puts a boundary anywhere in the pause where two ranges meet. Within
  * this distance, a start belongs to the later range and an end to the earlier.
  */
-const SEAM_TOLERANCE_MS = PADDING_FRAME_COUNT * FRAME_MS + 250;
+const RANGE_BOUNDARY_TOLERANCE_MS = PADDING_FRAME_COUNT * FRAME_MS + 250;
 
 export function sumDurationsMs(ranges: readonly TimeRange[]): number {
   return ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0);
@@ -44,7 +44,7 @@ export function mapSegmentsToFile<Item extends TimeRange>(
   let previousEndMs = 0;
   return segments.map(segment => {
     const biasMs = Math.min(
-      SEAM_TOLERANCE_MS,
+      RANGE_BOUNDARY_TOLERANCE_MS,
       Math.abs(segment.endMs - segment.startMs) / 2,
     );
     const startMs = Math.max(
