@@ -43,6 +43,6 @@ export async function deleteAllData(services: Services): Promise<void> {
     await removeTemporaryFiles(services);
     await services.settings.resetSettings();
   } finally {
-    await services.transcriptionQueue.startQueue();
+    services.transcriptionQueue.startQueue();
   }
 }

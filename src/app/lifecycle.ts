@@ -1,9 +1,9 @@
-/** Starts the services after a launch or a crash, and brings them to rest. */
+/** Starts the services after a launch or a crash, and stops them. */
+import { createForegroundAudioCodec } from '../audio/foreground-audio-codec';
 import type { ErrorHandler } from '../common/app-error';
 import type { Device } from '../device/device';
 import { applyInterfaceLanguage } from '../i18n/text';
 import { recommendPair } from '../models/model-assets';
-import { recoverRecordings } from '../recording/recording-recovery';
 import { removeOrphanFiles } from '../storage/orphan-files';
 import { connectServiceEvents } from './service-events';
 import { createServices, type Services } from './services';
@@ -23,10 +23,18 @@ export async function removeTemporaryFiles({
 }
 
 export async function startServices(
-  device: Device,
+  hostDevice: Device,
   onError: ErrorHandler,
 ): Promise<Services> {
-  const systemInfo = await device.systemMonitor.getSystemInfo();
+  const { audioCodec, systemMonitor } = hostDevice;
+  const systemInfo = await systemMonitor.getSystemInfo();
+  const device =
+    systemInfo.platform === 'ios'
+      ? {
+          ...hostDevice,
+          audioCodec: createForegroundAudioCodec(audioCodec, systemMonitor),
+        }
+      : hostDevice;
   // Until the settings are read, a startup error uses the system's language.
   applyInterfaceLanguage('system', systemInfo.locale);
   const stores = await openStores(device);
@@ -39,19 +47,20 @@ export async function startServices(
   connectServiceEvents(services);
   const recoverySteps = [
     () => removeTemporaryFiles(services),
-    () => recoverRecordings(services),
+    () => services.recorder.recoverRecordings(),
     () =>
       services.models.loadAssets(
         recommendPair(device.modelCatalog, systemInfo),
       ),
     () => services.downloads.restoreDownload(),
-    () => services.transcriptionQueue.startQueue(),
+    () => services.transcriptionQueue.recoverQueue(),
     () => services.outputService.resumePendingOutputs(),
   ];
   for (const runStep of recoverySteps) {
     // The notebook must open even on a full disk, where these steps can fail.
     await runStep().catch(onError);
   }
+  services.transcriptionQueue.startQueue();
   services.compression.requestCompression();
   device.shareInbox.addFilesListener(files => {
     services.imports.importFiles(files).catch(onError);

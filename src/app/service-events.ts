@@ -1,4 +1,4 @@
-/** What each service's events set off in the others. */
+/** What each service's events trigger in the others. */
 import { applyInterfaceLanguage } from '../i18n/text';
 import { connectRecordingNotifications } from '../recording/recording-notifier';
 import type { Services } from './services';
@@ -46,9 +46,15 @@ export function connectServiceEvents(services: Services): void {
     compression.requestCompression();
   });
 
-  services.backup.state.subscribe(({ phase }) => {
-    if (phase === 'idle') {
-      transcriptionQueue.requestWork();
+  services.backup.state.subscribe(({ phase }, previousState) => {
+    if (phase === previousState.phase) {
+      return;
+    }
+    if (phase === 'restoring') {
+      // The queue must not claim a note that is about to be replaced.
+      transcriptionQueue.stopQueue().catch(onError);
+    } else if (phase === 'idle') {
+      transcriptionQueue.startQueue();
       compression.requestCompression();
     }
   });
@@ -61,7 +67,10 @@ export function connectServiceEvents(services: Services): void {
 
   device.systemMonitor.addForegroundListener(isForeground => {
     if (isForeground) {
-      compression.requestCompression();
+      recorder
+        .recoverRecordings()
+        .then(() => transcriptionQueue.requestWork())
+        .catch(onError);
     } else if (services.dictation.state.getState().phase === 'listening') {
       // Dictation has no notification, so it must not listen unseen.
       services.dictation.cancelDictation();

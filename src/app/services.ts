@@ -73,8 +73,10 @@ export function createServices(dependencies: ServiceDependencies): Services {
     ...shared,
     generator: device.generator,
   });
+  const exportService = new ExportService(shared);
   const noteService = new NoteService({
     ...shared,
+    exportService,
     recorder,
     playback,
     transcriptionQueue,
@@ -88,7 +90,6 @@ export function createServices(dependencies: ServiceDependencies): Services {
   const compression = new CompressionService({
     ...shared,
     canReplaceAudio: noteId =>
-      device.systemMonitor.isForeground() &&
       backup.state.getState().phase === 'idle' &&
       playback.state.getState().noteId !== noteId,
   });
@@ -110,7 +111,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
     retrieval,
     ask: new AskService({ ...shared, retrieval, generator: device.generator }),
     readAloud: new ReadAloudService(shared),
-    exportService: new ExportService(shared),
+    exportService,
     backup,
   };
 }

@@ -17,6 +17,10 @@ export class AudioFocus {
     return this.holder !== null && !this.holder.isPaused?.();
   }
 
+  hasFocus(holder: AudioFocusHolder): boolean {
+    return this.holder === holder;
+  }
+
   /** Resolves once the previous holder is silent. Rejects during capture. */
   async acquireFocus(holder: AudioFocusHolder): Promise<void> {
     const previousHolder = this.holder;

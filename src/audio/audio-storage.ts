@@ -1,4 +1,4 @@
-/** The audio directory as a whole: its sizes and its leftovers. */
+/** The audio directory as a whole: its sizes and its orphan files. */
 import type { Device } from '../device/device';
 import type { Note } from '../notes/types';
 import type { Database } from '../storage/database';

@@ -58,3 +58,23 @@ test('playback is refused during a recording', async () => {
     textKey: 'error.recordingInProgress',
   });
 });
+
+test('Play and Read aloud at the same moment leave the recorder usable', async () => {
+  await app.playback.playNote(note.id);
+  await app.playback.pausePlayback();
+  app.database.runTransaction(
+    [],
+    () => new Promise(resolve => setTimeout(resolve, 50)),
+  );
+
+  await Promise.all([
+    app.playback.playNote(note.id),
+    app.readAloud.toggleReadAloud({
+      id: 'text',
+      text: 'Hello.',
+      language: 'en',
+    }),
+  ]);
+
+  expect(await app.recorder.startRecording()).toEqual({ type: 'started' });
+});

@@ -7,6 +7,7 @@ import type { Device } from '../device/device';
 import type { PlayerStatus } from '../device/player';
 import { getText } from '../i18n/text';
 import type { NoteStore } from '../notes/note-store';
+import type { Note } from '../notes/types';
 import type { AudioFocus, AudioFocusHolder } from './audio-focus';
 import { resolveDataPath } from './audio-paths';
 
@@ -50,34 +51,19 @@ export class PlaybackService {
   }
 
   /** Plays from `positionMs`, or from the note's current position. */
-  playNote(noteId: string, positionMs?: number): Promise<void> {
-    const { device, notes, audioFocus } = this.config;
-    return this.commands.runTask(async () => {
-      const note = await notes.getNote(noteId);
-      if (note.audioPath === '') {
-        throw new AppError('error.audioRemoved');
-      }
-      await this.selectNote(noteId, positionMs);
-      const durationMs = note.durationSec * SECOND_MS;
-      const requestedMs = positionMs ?? this.state.getState().positionMs;
-      const startMs =
-        requestedMs < durationMs - END_TOLERANCE_MS ? requestedMs : 0;
-
-      await audioFocus.acquireFocus(this.focusHolder);
+  async playNote(noteId: string, positionMs?: number): Promise<void> {
+    const { notes, audioFocus } = this.config;
+    const note = await notes.getNote(noteId);
+    if (note.audioPath === '') {
+      throw new AppError('error.audioRemoved');
+    }
+    // Outside the queue: the previous holder may be waiting for that queue.
+    await audioFocus.acquireFocus(this.focusHolder);
+    await this.commands.runTask(async () => {
       try {
-        if (!this.isTrackLoaded) {
-          const path = resolveDataPath(device.fileSystem, note.audioPath);
-          await device.player.loadTrack({
-            path,
-            // The lock screen shows it, and a note's title can be private.
-            title: getText('recorder.defaultTitle'),
-            durationMs,
-          });
-          await device.player.setPlaybackRate(this.state.getState().rate);
-          this.isTrackLoaded = true;
+        if (audioFocus.hasFocus(this.focusHolder)) {
+          await this.startTrack(note, positionMs);
         }
-        await device.player.seekToPosition(startMs);
-        await device.player.startPlayback();
       } catch (error) {
         await this.unloadTrack();
         throw error;
@@ -121,6 +107,27 @@ export class PlaybackService {
     });
   }
 
+  private async startTrack(note: Note, positionMs?: number): Promise<void> {
+    const { player, fileSystem } = this.config.device;
+    const durationMs = note.durationSec * SECOND_MS;
+    await this.selectNote(note.id, positionMs);
+    const requestedMs = this.state.getState().positionMs;
+    if (!this.isTrackLoaded) {
+      await player.loadTrack({
+        path: resolveDataPath(fileSystem, note.audioPath),
+        // The lock screen shows it, and a note's title can be private.
+        title: getText('recorder.defaultTitle'),
+        durationMs,
+      });
+      await player.setPlaybackRate(this.state.getState().rate);
+      this.isTrackLoaded = true;
+    }
+    await player.seekToPosition(
+      requestedMs < durationMs - END_TOLERANCE_MS ? requestedMs : 0,
+    );
+    await player.startPlayback();
+  }
+
   /** Sets both fields at once, so a screen never follows a transient position. */
   private async selectNote(
     noteId: string | null,
@@ -135,7 +142,6 @@ export class PlaybackService {
   }
 
   private async unloadTrack(): Promise<void> {
-    this.config.audioFocus.releaseFocus(this.focusHolder);
     if (this.isTrackLoaded) {
       this.isTrackLoaded = false;
       this.state.setState({ isPlaying: false });

@@ -55,8 +55,6 @@ export class BackupService {
     this.lease = new BackgroundLease({
       backgroundTasks: config.device.backgroundTasks,
       kind: 'processing',
-      // Without a lease, the work is suspended and resumed with the process.
-      onChange: () => {},
       onError: config.onError,
     });
   }

@@ -6,7 +6,7 @@ import type { Database } from '../storage/database';
 export interface BackupConfig {
   device: Pick<
     Device,
-    'fileSystem' | 'binaryFiles' | 'filePicker' | 'backgroundTasks' | 'archiver'
+    'archiver' | 'fileSystem' | 'binaryFiles' | 'filePicker' | 'backgroundTasks'
   >;
   database: Database;
   settings: SettingsStore;

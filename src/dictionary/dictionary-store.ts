@@ -1,5 +1,5 @@
 /** The user's names and terms. */
-import { AppError } from '../common/app-error';
+import { AppError, FieldError } from '../common/app-error';
 import { createId, getTimestamp } from '../common/records';
 import type { Database } from '../storage/database';
 import { insertRows, type SqlExecutor } from '../storage/sql-executor';
@@ -8,7 +8,6 @@ import {
   getUniqueKey,
   MAX_TERM_COUNT,
   parseTermInput,
-  TermFieldError,
   type TermInput,
 } from './term-input';
 import type { DictionaryTerm } from './types';
@@ -40,7 +39,7 @@ async function assertUniqueTerm(
     [getUniqueKey(term), termId],
   );
   if (duplicates.length > 0) {
-    throw new TermFieldError('term', 'dictionary.error.duplicate');
+    throw new FieldError('term', 'dictionary.error.duplicate');
   }
 }
 
@@ -49,7 +48,7 @@ async function assertBelowTermLimit(executor: SqlExecutor): Promise<void> {
     'SELECT count(*) AS termCount FROM dictionary_terms',
   );
   if ((row?.termCount ?? 0) >= MAX_TERM_COUNT) {
-    throw new TermFieldError('term', 'dictionary.error.full', {
+    throw new FieldError('term', 'dictionary.error.full', {
       limit: MAX_TERM_COUNT,
     });
   }
@@ -102,11 +101,10 @@ export class DictionaryStore {
   }
 
   async deleteTerm(termId: string): Promise<void> {
-    await this.database.runTransaction([['dictionary']], transaction =>
+    await this.database.runErasingTransaction([['dictionary']], transaction =>
       transaction.executeSql('DELETE FROM dictionary_terms WHERE id = ?', [
         termId,
       ]),
     );
-    await this.database.purgeDeletedData();
   }
 }

@@ -1,6 +1,5 @@
 /** The rules for a dictionary entry, shared by the form and the store. */
-import { AppError } from '../common/app-error';
-import type { TextKey, TextParams } from '../i18n/text';
+import { FieldError } from '../common/app-error';
 import type { TermContent } from './types';
 
 export const MAX_TERM_LENGTH = 60;
@@ -12,17 +11,6 @@ export interface TermInput {
   soundsLike?: string | null;
 }
 
-/** A rejected entry. The form shows the message beside `field`. */
-export class TermFieldError extends AppError {
-  constructor(
-    readonly field: keyof TermContent,
-    textKey: TextKey,
-    textParams?: TextParams,
-  ) {
-    super(textKey, textParams);
-  }
-}
-
 function normalizeField(value: string): string {
   return value
     .normalize('NFC')
@@ -30,24 +18,22 @@ function normalizeField(value: string): string {
     .trim();
 }
 
-/** Returns both fields as single trimmed lines, or throws a TermFieldError. */
+/** Returns both fields as single trimmed lines, or throws a FieldError. */
 export function parseTermInput(input: TermInput): TermContent {
   const term = normalizeField(input.term);
   const soundsLike = normalizeField(input.soundsLike ?? '');
   if (term === '') {
-    throw new TermFieldError('term', 'dictionary.error.termEmpty');
+    throw new FieldError('term', 'dictionary.error.termEmpty');
   }
   if ([...term].length > MAX_TERM_LENGTH) {
-    throw new TermFieldError('term', 'dictionary.error.termTooLong', {
+    throw new FieldError('term', 'dictionary.error.termTooLong', {
       limit: MAX_TERM_LENGTH,
     });
   }
   if ([...soundsLike].length > MAX_SOUNDS_LIKE_LENGTH) {
-    throw new TermFieldError(
-      'soundsLike',
-      'dictionary.error.soundsLikeTooLong',
-      { limit: MAX_SOUNDS_LIKE_LENGTH },
-    );
+    throw new FieldError('soundsLike', 'dictionary.error.soundsLikeTooLong', {
+      limit: MAX_SOUNDS_LIKE_LENGTH,
+    });
   }
   return { term, soundsLike: soundsLike === '' ? null : soundsLike };
 }

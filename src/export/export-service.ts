@@ -1,5 +1,4 @@
 /** Renders a note and hands it to the system's share sheet. */
-import { createId } from '../common/records';
 import type { Device } from '../device/device';
 import { MarkStore } from '../notes/mark-store';
 import { NoteStore } from '../notes/note-store';
@@ -63,6 +62,16 @@ export class ExportService {
     }
   }
 
+  removeExportedFiles(noteId: string): Promise<void> {
+    return this.config.device.fileSystem.removePath(
+      this.getExportDirectory(noteId),
+    );
+  }
+
+  private getExportDirectory(noteId: string): string {
+    return `${this.config.device.fileSystem.cacheDirectory}/export-${noteId}`;
+  }
+
   private async loadDocument(noteId: string): Promise<NoteDocument> {
     const { database } = this.config;
     return {
@@ -82,7 +91,7 @@ export class ExportService {
     const { fileSystem, shareSheet } = this.config.device;
     const { mimeType, renderDocument } = FORMAT_DEFINITIONS[format];
     const text = renderDocument(noteDocument);
-    const directory = `${fileSystem.cacheDirectory}/export-${createId()}`;
+    const directory = this.getExportDirectory(noteDocument.note.id);
     const path = `${directory}/${buildFileName(noteDocument.note.title, format)}`;
     await fileSystem.createDirectory(directory);
     await fileSystem.writeText(path, text);

@@ -78,6 +78,17 @@ describe('network rules', () => {
     });
   });
 
+  test('continues after Wi-Fi drops for an instant', async () => {
+    const { app, completion } = await startStalledDownload();
+
+    app.device.networkGate.setStatus({ type: 'none', isMetered: false });
+    app.device.networkGate.setStatus({ type: 'wifi', isMetered: false });
+    await completion;
+
+    await waitUntil(() => !app.downloads.state.getState().isDownloading);
+    expect(listStates(app)).toEqual(['ready', 'ready']);
+  });
+
   test('resumes by itself when Wi-Fi returns', async () => {
     const { app, completion } = await startStalledDownload();
     app.device.networkGate.setStatus({ type: 'none', isMetered: false });

@@ -121,8 +121,10 @@ export class DownloadService {
       this.isRequested = false;
     } catch (error) {
       if (this.isRequested) {
+        // While the download is requested, only a network change aborts it.
         const cause =
-          this.findNetworkError(this.state.getState().network) ?? error;
+          this.findNetworkError(this.state.getState().network) ??
+          (signal.aborted ? new AppError('models.error.connection') : error);
         this.isRequested =
           cause instanceof AppError &&
           NETWORK_ERROR_KEYS.includes(cause.textKey);
@@ -136,6 +138,10 @@ export class DownloadService {
       this.lease.releaseLease();
       this.attempt = null;
       this.state.setState({ isDownloading: false, failure });
+    }
+    if (signal.aborted) {
+      // Wi-Fi may have returned while the attempt was still ending.
+      this.handleNetworkChange(this.state.getState().network);
     }
   }
 

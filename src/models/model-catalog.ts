@@ -41,7 +41,7 @@ export const MODEL_CATALOG: ModelCatalog = [
       displayName: 'Qwen3 1.7B',
       license: 'Apache-2.0',
       fileName: 'Qwen3-1.7B-Q8_0.gguf',
-      url: 'https://modelscope.cn/models/Qwen/Qwen3-1.7B-GGUF/resolve/master/Qwen3-1.7B-Q8_0.gguf',
+      url: 'https://modelscope.cn/models/Qwen/Qwen3-1.7B-GGUF/resolve/dc80e1956e7551cd4aa5309c914e767b69188639/Qwen3-1.7B-Q8_0.gguf',
       sizeBytes: 1_834_426_016,
       sha256:
         '061b54daade076b5d3362dac252678d17da8c68f07560be70818cace6590cb1a',

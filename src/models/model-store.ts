@@ -40,6 +40,9 @@ export class ModelStore implements ModelProvider {
       'SELECT * FROM model_assets',
     );
     this.state.setState({ assets: storedAssets });
+    if (storedAssets.length === 0) {
+      await this.adoptInstalledFiles();
+    }
     for (const asset of storedAssets) {
       await (asset.state === 'ready'
         ? this.checkInstalledAsset(asset)
@@ -137,6 +140,21 @@ export class ModelStore implements ModelProvider {
 
   private getInstalledPath(asset: ModelAsset): string {
     return `${this.directory}/${asset.fileName}`;
+  }
+
+  /** Only a verified file gets its final name, so it needs no second hash. */
+  private async adoptInstalledFiles(): Promise<void> {
+    const { modelCatalog, fileSystem } = this.config.device;
+    for (const asset of modelCatalog.flatMap(pair =>
+      MODEL_KINDS.map(kind => buildAbsentAsset(kind, pair[kind])),
+    )) {
+      if (
+        (await fileSystem.getFileSize(this.getInstalledPath(asset))) ===
+        asset.sizeBytes
+      ) {
+        await this.markInstalled(asset);
+      }
+    }
   }
 
   /** Returns whether the asset is still installed. */

@@ -50,6 +50,25 @@ test('Transcribe again is refused once the audio is gone', async () => {
   ).rejects.toMatchObject({ textKey: 'error.audioRemoved' });
 });
 
+test('Transcribe again keeps the transcript while the model is missing', async () => {
+  jest.spyOn(app.models, 'getModelPath').mockReturnValue(null);
+
+  await expect(
+    app.noteService.transcribeAgain(note.id, 'de'),
+  ).rejects.toMatchObject({ textKey: 'error.modelMissing' });
+
+  expect(await app.transcripts.listSegments(note.id)).not.toEqual([]);
+});
+
+test('deleting a note removes its exported files', async () => {
+  const { fileSystem } = app.device;
+  await app.exportService.shareNoteAsFile(note.id, 'md');
+
+  await app.noteService.deleteNotes([note.id]);
+
+  expect(await fileSystem.listDirectory(fileSystem.cacheDirectory)).toEqual([]);
+});
+
 test('deleting a note without audio leaves the other notes alone', async () => {
   const otherNote = await seedSampleNote(app, PLANNING_NOTE);
   await app.noteService.removeAudio(note.id);

@@ -3,6 +3,8 @@ import { removeAudioFile } from '../audio/audio-paths';
 import type { PlaybackService } from '../audio/playback-service';
 import { AppError } from '../common/app-error';
 import type { Device } from '../device/device';
+import type { ModelProvider } from '../engines/types';
+import type { ExportService } from '../export/export-service';
 import type { OutputService } from '../outputs/output-service';
 import type { RecordingService } from '../recording/recording-service';
 import type { TranscriptionQueue } from '../transcription/transcription-queue';
@@ -11,12 +13,14 @@ import type { TranscriptStore } from './transcript-store';
 
 export interface NoteServiceConfig {
   device: Pick<Device, 'fileSystem'>;
+  models: ModelProvider;
   notes: NoteStore;
   transcripts: TranscriptStore;
   recorder: RecordingService;
   playback: PlaybackService;
   transcriptionQueue: TranscriptionQueue;
   outputService: OutputService;
+  exportService: ExportService;
 }
 
 export class NoteService {
@@ -31,6 +35,7 @@ export class NoteService {
     const audioPaths = await notes.deleteNotes(noteIds);
     for (const noteId of noteIds) {
       await this.cancelNoteWork(noteId);
+      await this.config.exportService.removeExportedFiles(noteId);
     }
     for (const audioPath of audioPaths) {
       await removeAudioFile(device.fileSystem, audioPath);
@@ -46,6 +51,9 @@ export class NoteService {
     }
     if (note.status !== 'transcribed' && note.status !== 'failed') {
       throw new AppError('note.error.notTranscribed');
+    }
+    if (this.config.models.getModelPath('stt') === null) {
+      throw new AppError('error.modelMissing');
     }
     await outputService.cancelNoteWork(noteId);
     await transcripts.resetTranscript(noteId, language);

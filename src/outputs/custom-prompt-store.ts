@@ -116,7 +116,7 @@ export class CustomPromptStore {
   /** Also deletes the prompt's outputs. OutputService stops those in progress. */
   async deletePrompt(promptId: string): Promise<void> {
     const kind = getCustomKind(promptId);
-    await this.database.runTransaction(
+    await this.database.runErasingTransaction(
       [['customPrompts'], ['outputs']],
       async transaction => {
         await transaction.executeSql(
@@ -137,6 +137,5 @@ export class CustomPromptStore {
         }
       },
     );
-    await this.database.purgeDeletedData();
   }
 }

@@ -34,7 +34,7 @@ export function getOutcomeTextKey({
   reason,
   isSaved,
 }: RecordingOutcome): TextKey | null {
-  if (reason === 'timeLimit' || reason === 'storageFull') {
+  if (reason !== 'user' && reason !== 'discard') {
     return `recorder.outcome.${reason}`;
   }
   return reason === 'user' && !isSaved ? 'recorder.outcome.tooShort' : null;

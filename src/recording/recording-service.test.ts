@@ -174,6 +174,23 @@ describe('storage', () => {
     });
   });
 
+  test('a note that could not be saved at Stop is saved on return to the app', async () => {
+    const app = await startRecording();
+    app.device.microphone.deliverSamples(synthesizeTone(2));
+    jest
+      .spyOn(app.notes, 'updateNote')
+      .mockRejectedValueOnce(new Error('ENOSPC'));
+    const { noteId } = await app.recorder.stopRecording();
+
+    app.device.systemMonitor.setForeground(true);
+    await app.database.changes.waitForEvent();
+
+    expect(await app.notes.getNote(noteId)).toMatchObject({
+      status: 'saved',
+      durationSec: 2,
+    });
+  });
+
   test('a failed write saves the audio before it', async () => {
     const app = await startRecording();
     const { writeBytes } = app.device.binaryFiles;

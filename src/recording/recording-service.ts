@@ -23,7 +23,7 @@ import {
   LOW_STORAGE_BYTES,
   TIME_LIMIT_MS,
 } from './recording-limits';
-import { deleteRecording, saveRecording } from './recording-recovery';
+import { deleteRecording, saveRecording } from './recording-storage';
 import type {
   RecordingOutcome,
   RecordingState,
@@ -146,13 +146,29 @@ export class RecordingService {
         return null;
       }
       const noteId = this.session.note.id;
-      const isSaved = await this.closeSession(
+      const outcome = await this.closeSession(
         this.session,
         reason !== 'discard',
+      ).then<RecordingOutcome, RecordingOutcome>(
+        isSaved => ({ reason, noteId, isSaved }),
+        // The audio is on disk, and `recoverRecordings` saves the note later.
+        () => ({ reason: 'saveFailed', noteId, isSaved: false }),
       );
-      const outcome = { reason, noteId, isSaved };
       this.outcomes.emitEvent(outcome);
       return outcome;
+    });
+  }
+
+  /** Saves the notes that a crash or a failed save left in 'recording' status. */
+  recoverRecordings(): Promise<void> {
+    return this.commands.runTask(async () => {
+      for (const note of await this.config.notes.listNotesByStatus([
+        'recording',
+      ])) {
+        if (note.id !== this.session?.note.id) {
+          await saveRecording(this.config, note);
+        }
+      }
     });
   }
 

@@ -22,7 +22,7 @@ export type StartResult =
 export type StopReason = 'user' | 'timeLimit' | 'storageFull' | 'discard';
 
 export interface RecordingOutcome {
-  reason: StopReason;
+  reason: StopReason | 'saveFailed';
   noteId: string;
   /** False when the recording was discarded or too short. */
   isSaved: boolean;

@@ -56,4 +56,6 @@ export const recorder = {
   'recorder.storage.full':
     'Nur {size} sind frei. Das reicht nicht für eine Aufnahme.',
   'recorder.storage.record': 'Trotzdem aufnehmen',
+  'recorder.outcome.saveFailed':
+    'Die Aufnahme ist beendet, aber die Notiz konnte nicht abgeschlossen werden. Der Ton ist sicher. Gib Speicher frei und öffne Sayleaf erneut.',
 };

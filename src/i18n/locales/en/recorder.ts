@@ -51,4 +51,6 @@ export const recorder = {
   'recorder.storage.full':
     'Only {size} is free, which is too little to record.',
   'recorder.storage.record': 'Record anyway',
+  'recorder.outcome.saveFailed':
+    "Recording stopped, but the note couldn't be finished. Your audio is safe. Free up space, then open Sayleaf again.",
 };

@@ -63,7 +63,8 @@ export function useSegmentEditor(
       },
     });
     const correction =
-      values && detectNameCorrection(segment.text, values.text);
+      values &&
+      detectNameCorrection(segment.text, values.text, segment.language);
     if (correction) {
       await offerCorrection(correction);
     }

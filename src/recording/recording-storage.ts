@@ -38,11 +38,3 @@ export async function saveRecording(
     durationSec: durationMs / SECOND_MS,
   });
 }
-
-export async function recoverRecordings(
-  storage: RecordingStorage,
-): Promise<void> {
-  for (const note of await storage.notes.listNotesByStatus(['recording'])) {
-    await saveRecording(storage, note);
-  }
-}
