@@ -1,8 +1,12 @@
 // Tests run in plain Node. Screens are tested in Chromium by Playwright.
-const sharedConfig = {
+module.exports = {
   testEnvironment: 'node',
-  setupFiles: ['<rootDir>/test/support/configure-fast-check.ts'],
+  testTimeout: 60_000,
+  testMatch: ['<rootDir>/{src,dev,bench,scripts,test}/**/*.test.{ts,tsx}'],
+  // These load the native addon, which needs Node's own test runner.
+  testPathIgnorePatterns: ['<rootDir>/test/(runtime|crash)/'],
   modulePathIgnorePatterns: ['/third_party/', '<rootDir>/build/'],
+  setupFiles: ['<rootDir>/test/support/configure-fast-check.ts'],
   transform: {
     '\\.tsx?$': [
       'babel-jest',
@@ -16,16 +20,4 @@ const sharedConfig = {
       },
     ],
   },
-};
-
-module.exports = {
-  testTimeout: 60_000,
-  projects: [
-    {
-      ...sharedConfig,
-      displayName: 'unit',
-      testMatch: ['<rootDir>/{src,dev,bench,scripts,test}/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/test/(runtime|crash|models)/'],
-    },
-  ],
 };

@@ -88,12 +88,14 @@ function listPackageNotices(): LicenseNotice[] {
       continue;
     }
     const { license = '', dependencies = {} } = readManifest(directory);
-    const fileName = readdirSync(directory).find(entry =>
-      /^licen[cs]e/i.test(entry),
-    );
-    const text = fileName
-      ? readFileSync(join(directory, fileName), 'utf8')
-      : getStandardText(license);
+    // Notice and copyright files hold the credit for bundled word lists.
+    const text =
+      readdirSync(directory)
+        .filter(fileName =>
+          /^(third_party_)?licen[cs]e|^notice|^copyright/i.test(fileName),
+        )
+        .map(fileName => readFileSync(join(directory, fileName), 'utf8'))
+        .join('\n\n') || getStandardText(license);
     notices.push({ name, license, text: unwrapLines(text) });
     if (!PACKAGES_WITH_BUILD_TOOLS.includes(name)) {
       Object.keys(dependencies).forEach(dependency => names.add(dependency));

@@ -2,9 +2,15 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
-import { createBrowserDevice } from './browser-device';
+import { createBrowserDevice, type BrowserDevice } from './browser-device';
 import { DevPanel } from './panel/DevPanel';
 import { simulationStore } from './simulation-store';
+
+declare global {
+  interface Window {
+    sayleaf: { device: BrowserDevice; simulationStore: typeof simulationStore };
+  }
+}
 
 async function startPage(): Promise<void> {
   const [device] = await Promise.all([
@@ -20,7 +26,7 @@ async function startPage(): Promise<void> {
     createRoot(panel).render(<DevPanel device={device} />);
   }
   // The browser tests drive the same controls as the panel.
-  Object.assign(window, { sayleaf: { device, simulationStore } });
+  window.sayleaf = { device, simulationStore };
 }
 
 startPage().catch(error => {

@@ -27,7 +27,10 @@ async function* readSampleBuffers(path: string): AsyncIterable<Float32Array> {
 }
 
 /** A sped-up file can outrun the disk, which a real microphone never does. */
-async function waitForWriter({ device, recorder }: NodeApp): Promise<void> {
+export async function waitForWriter({
+  device,
+  recorder,
+}: NodeApp): Promise<void> {
   const { noteId, durationMs } = recorder.state.getState();
   const path = resolveDataPath(
     device.fileSystem,

@@ -8,7 +8,10 @@ export function createNodeRangeDownloader(): RangeDownloader {
       let stallTimer: ReturnType<typeof setTimeout> | undefined;
       function restartStallTimer(): void {
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(() => stallController.abort(), request.stallTimeoutMs);
+        stallTimer = setTimeout(
+          () => stallController.abort(),
+          request.stallTimeoutMs,
+        );
       }
       async function* readChunks(
         response: Response,

@@ -42,10 +42,10 @@ export class AppDriver {
     });
   }
 
-  async startServers() {
+  async startServers(modelPaths) {
     this.engines = await (this.engineKind === 'canned'
       ? startCannedEngines()
-      : startRealEngines());
+      : startRealEngines(modelPaths));
     this.server = await serveBuiltPage({
       rootDirectory: this.directory,
       engineSets: { [this.engineKind]: this.engines },

@@ -4,10 +4,15 @@ import { AppDriver } from './app-driver';
 export { expect };
 
 /** Every test also fails on a console error, a warning or an outside request. */
-export const test = base.extend<{ app: AppDriver }>({
-  app: async ({ page }, runTest, testInfo) => {
-    const app = new AppDriver(page, testInfo.project.name);
-    await app.startServers();
+export const test = base.extend<{ app: AppDriver; modelPaths }>({
+  // A test that sets it runs on the real engines with those files.
+  modelPaths: [undefined, { option: true }],
+  app: async ({ page, modelPaths }, runTest, testInfo) => {
+    const app = new AppDriver(
+      page,
+      modelPaths ? 'real' : testInfo.project.name,
+    );
+    await app.startServers(modelPaths);
     const requestedUrls = [];
     page.on('request', request => requestedUrls.push(request.url()));
     page.on('websocket', socket => requestedUrls.push(socket.url()));

@@ -1,1 +1,6 @@
-export { buildPage as default } from '../../../dev/server/built-page';
+import { buildRuntime } from '../../../dev/runtime/build-runtime';
+import { buildPage } from '../../../dev/server/built-page';
+
+export default async function buildTestTargets() {
+  await Promise.all([buildPage(), buildRuntime()]);
+}
