@@ -22,6 +22,9 @@ const COLOR_CLASSES = {
   onFill: 'text-onFill',
 };
 
+/** Titles share a row with buttons, so they grow less than body text. */
+const MAX_TITLE_SCALE = 1.6;
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface AppTextProps extends TextProps {
@@ -37,6 +40,7 @@ export function AppText({
 }: AppTextProps): React.JSX.Element {
   return (
     <Text
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       {...textProps}
     />

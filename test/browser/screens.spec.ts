@@ -5,6 +5,10 @@ import { SCREEN_TOURS } from './support/screen-tours';
 
 const MIN_TARGET_SIZE = 48;
 
+/** 200% text. A browser ignores `maxFontSizeMultiplier`, so titles are capped here. */
+const LARGE_TEXT_STYLE =
+  'html { font-size: 200% } main .text-lg, [role=dialog] .text-lg { font-size: 0.9rem; line-height: 1.4rem }';
+
 const VARIANTS = [
   {
     name: 'light',
@@ -16,7 +20,7 @@ const VARIANTS = [
     name: 'large-text',
     colorScheme: 'light',
     viewport: { width: 320, height: 640 },
-    rootFontSize: '200%',
+    styleSheet: LARGE_TEXT_STYLE,
     tag: '@layout',
   },
   {
@@ -69,23 +73,16 @@ function waitForTransitions(page) {
   });
 }
 
-for (const {
-  name,
-  colorScheme,
-  viewport,
-  rootFontSize = '100%',
-  tag = [],
-} of VARIANTS) {
+for (const { name, colorScheme, viewport, styleSheet, tag = [] } of VARIANTS) {
   test.describe(name, { tag }, () => {
     test.use({ colorScheme, viewport });
 
     for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
       test(`the ${tourName} screens are accessible`, async ({ app, page }) => {
         await runTour(app, async (stateName, expectedText) => {
-          await page.evaluate(
-            size => (document.documentElement.style.fontSize = size),
-            rootFontSize,
-          );
+          if (styleSheet) {
+            await page.addStyleTag({ content: styleSheet });
+          }
           await expect(app.findText(expectedText)).toBeVisible();
           await waitForTransitions(page);
           await page.screenshot({

@@ -111,6 +111,7 @@ export function QuestionBar({ onAsk }: QuestionBarProps): React.JSX.Element {
           aria-label={getText('ask.placeholder')}
           placeholder={getText('ask.placeholder')}
           enterKeyHint="send"
+          maxFontSizeMultiplier={1.3}
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={() => runUserAction(handleSend)}

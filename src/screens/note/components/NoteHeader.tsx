@@ -22,11 +22,7 @@ export function NoteHeader({ note }: NoteHeaderProps): React.JSX.Element {
           onPress={renameNote}
           className="justify-center"
         >
-          <AppText
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant="title" numberOfLines={2}>
             {note.title}
           </AppText>
           <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
