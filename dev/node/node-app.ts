@@ -77,6 +77,7 @@ export async function waitForBackgroundWork(app: Services): Promise<void> {
   await app.transcriptionQueue.waitForIdle();
   await app.outputService.waitForIdle();
   await app.compression.waitForIdle();
+  await app.audioStorage.waitForIdle();
 }
 
 /** A phone ends the process instead, so this exists for Node only. */

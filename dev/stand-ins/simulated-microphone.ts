@@ -3,7 +3,6 @@ import type { CaptureListener, Microphone } from '../../src/device/microphone';
 /** A microphone whose samples, permission and phone calls its owner supplies. */
 export class SimulatedMicrophone implements Microphone {
   isPermissionGranted = true;
-  settingsOpenCount = 0;
   private listener: CaptureListener | null = null;
   private isPaused = false;
   private isInCall = false;
@@ -16,9 +15,8 @@ export class SimulatedMicrophone implements Microphone {
     return this.isPermissionGranted;
   }
 
-  async openSystemSettings(): Promise<void> {
-    this.settingsOpenCount += 1;
-  }
+  /** `isPermissionGranted` takes the place of the system's settings. */
+  async openSystemSettings(): Promise<void> {}
 
   async startCapture(listener: CaptureListener): Promise<void> {
     await this.resumeCapture();

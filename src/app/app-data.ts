@@ -1,7 +1,11 @@
 /** Operations on everything that the app stores. */
 import { AppError } from '../common/app-error';
 import type { FileSystem } from '../device/file-system';
-import { removeTemporaryFiles, stopAudioWork } from './lifecycle';
+import {
+  clearCacheDirectory,
+  removeOrphanAudio,
+  stopAudioWork,
+} from './lifecycle';
 import type { Services } from './services';
 
 export type StorageUsage = Record<'audio' | 'text' | 'models', number>;
@@ -40,7 +44,8 @@ export async function deleteAllData(services: Services): Promise<void> {
     await services.outputService.cancelAllWork();
     await services.database.recreateDatabase();
     await services.models.saveAssets(services.models.getAssets());
-    await removeTemporaryFiles(services);
+    await clearCacheDirectory(services);
+    await removeOrphanAudio(services);
     await services.settings.resetSettings();
   } finally {
     services.transcriptionQueue.startQueue();

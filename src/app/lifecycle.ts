@@ -9,17 +9,18 @@ import { connectServiceEvents } from './service-events';
 import { createServices, type Services } from './services';
 import { openStores } from './stores';
 
-/** Removes exports, interrupted imports and audio whose note is gone. */
-export async function removeTemporaryFiles({
-  device,
-  audioStorage,
+export function clearCacheDirectory({
+  device: { fileSystem },
 }: Services): Promise<void> {
-  await removeOrphanFiles(
-    device.fileSystem,
-    device.fileSystem.cacheDirectory,
-    [],
-  );
-  await audioStorage.removeOrphanAudio();
+  return removeOrphanFiles(fileSystem, fileSystem.cacheDirectory, []);
+}
+
+export function removeOrphanAudio(services: Services): Promise<void> {
+  return services.audioStorage.removeOrphanAudio(async () => {
+    await services.recorder.waitForCommands();
+    await services.imports.waitForIdle();
+    await services.compression.waitForIdle();
+  });
 }
 
 export async function startServices(
@@ -46,7 +47,8 @@ export async function startServices(
   const services = createServices({ ...stores, device, systemInfo, onError });
   connectServiceEvents(services);
   const recoverySteps = [
-    () => removeTemporaryFiles(services),
+    () => clearCacheDirectory(services),
+    () => device.fileSystem.createDirectory(services.audioStorage.directory),
     () => services.recorder.recoverRecordings(),
     () =>
       services.models.loadAssets(
@@ -60,6 +62,8 @@ export async function startServices(
     // The notebook must open even on a full disk, where these steps can fail.
     await runStep().catch(onError);
   }
+  // Not awaited: listing the audio directory takes longer as the notebook grows.
+  removeOrphanAudio(services).catch(onError);
   services.transcriptionQueue.startQueue();
   services.compression.requestCompression();
   device.shareInbox.addFilesListener(files => {
@@ -80,4 +84,5 @@ export async function stopAudioWork(services: Services): Promise<void> {
     services.liveTranscription.waitForIdle(),
   ]);
   await services.compression.waitForIdle();
+  await services.audioStorage.waitForIdle();
 }

@@ -86,6 +86,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
   const backup = new BackupService({
     ...shared,
     cancelNoteWork: noteId => noteService.cancelNoteWork(noteId),
+    waitForAudioCleanup: () => dependencies.audioStorage.waitForIdle(),
   });
   const compression = new CompressionService({
     ...shared,

@@ -1,9 +1,14 @@
 /** The audio directory as a whole: its sizes and its orphan files. */
+import { SerialQueue } from '../common/serial-queue';
 import type { Device } from '../device/device';
 import type { Note } from '../notes/types';
 import type { Database } from '../storage/database';
-import { removeOrphanFiles } from '../storage/orphan-files';
-import { AUDIO_DIRECTORY, resolveDataPath } from './audio-paths';
+import type { SqlExecutor } from '../storage/sql-executor';
+import {
+  AUDIO_DIRECTORY,
+  removeAudioFile,
+  resolveDataPath,
+} from './audio-paths';
 
 export interface NoteAudioSize extends Pick<
   Note,
@@ -17,29 +22,54 @@ export interface AudioStorageConfig {
   database: Database;
 }
 
+async function selectUnreferencedPaths(
+  executor: SqlExecutor,
+  audioPaths: readonly string[],
+): Promise<string[]> {
+  const rows = await executor.executeSql<{ value: string }>(
+    'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT audioPath FROM notes)',
+    [JSON.stringify(audioPaths)],
+  );
+  return rows.map(row => row.value);
+}
+
 export class AudioStorage {
   readonly directory: string;
+  private readonly cleanups = new SerialQueue();
 
   constructor(private readonly config: AudioStorageConfig) {
     this.directory = resolveDataPath(config.device.fileSystem, AUDIO_DIRECTORY);
   }
 
-  /** Call it at launch, before anything can create a file ahead of its note. */
-  async removeOrphanAudio(): Promise<void> {
+  /**
+   * Removes the files that no note references. A writer creates its file ahead
+   * of the note, so `waitForWriters` must resolve once none is between the two.
+   */
+  removeOrphanAudio(waitForWriters: () => Promise<void>): Promise<void> {
     const { device, database } = this.config;
-    await device.fileSystem.createDirectory(this.directory);
-    // One row crosses the bridge far faster than 10,000.
-    const [row] = await database.executeSql<{ audioPaths: string }>(
-      "SELECT json_group_array(audioPath) AS audioPaths FROM notes WHERE audioPath <> ''",
-    );
-    const audioPaths: string[] = JSON.parse(row!.audioPaths);
-    await removeOrphanFiles(
-      device.fileSystem,
-      this.directory,
-      audioPaths.map(audioPath =>
-        resolveDataPath(device.fileSystem, audioPath),
-      ),
-    );
+    return this.cleanups.runTask(async () => {
+      const entries = await device.fileSystem.listDirectory(this.directory);
+      const candidates = await selectUnreferencedPaths(
+        database,
+        entries.map(entry => `${AUDIO_DIRECTORY}/${entry.name}`),
+      );
+      if (candidates.length === 0) {
+        return;
+      }
+      await waitForWriters();
+      await database.runTransaction([], async transaction => {
+        for (const audioPath of await selectUnreferencedPaths(
+          transaction,
+          candidates,
+        )) {
+          await removeAudioFile(device.fileSystem, audioPath);
+        }
+      });
+    });
+  }
+
+  waitForIdle(): Promise<void> {
+    return this.cleanups.waitForIdle();
   }
 
   /** Lists the notes that have audio, largest first. */

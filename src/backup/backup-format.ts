@@ -29,7 +29,6 @@ export const manifestSchema = manifestHeaderSchema.extend({
   files: z.array(manifestFileSchema),
 });
 
-export type ManifestFile = z.infer<typeof manifestFileSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export function listFileNames(manifest: Manifest, suffix: string): string[] {

@@ -182,6 +182,7 @@ export class BackupService {
     this.publishProgress(firstPhase, 0);
     this.lease.acquireLease();
     try {
+      await this.config.waitForAudioCleanup?.();
       return await work(
         new OperationProgress(this.controller.signal, (phase, fraction) =>
           this.publishProgress(phase, fraction),

@@ -12,6 +12,8 @@ export interface BackupConfig {
   settings: SettingsStore;
   /** Resolves once nothing reads or writes the note, which is then replaced. */
   cancelNoteWork(noteId: string): Promise<void>;
+  /** Resolves once no cleanup can remove audio that has no note yet. */
+  waitForAudioCleanup?(): Promise<void>;
   onError: ErrorHandler;
 }
 

@@ -39,8 +39,6 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import Wifi from 'lucide-react-native/icons/wifi';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ColorToken } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
@@ -87,8 +85,6 @@ const ICONS = {
   stop: Square,
   storage: HardDrive,
   unchecked: Circle,
-  wifi: Wifi,
-  wifiOff: WifiOff,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -172,6 +172,10 @@ export class RecordingService {
     });
   }
 
+  waitForCommands(): Promise<void> {
+    return this.commands.waitForIdle();
+  }
+
   private async openSession(): Promise<void> {
     const { device, notes, settings, audioFocus } = this.config;
     await audioFocus.acquireFocus(this.focusHolder);
