@@ -25,6 +25,9 @@ interface OutgoingCall {
 export type CallHandler = (method: string, args: unknown[]) => unknown;
 
 function encodeBytes(_key: string, value: unknown): unknown {
+  if (value instanceof Float32Array) {
+    return { $floats: Array.from(value) };
+  }
   return value instanceof ArrayBuffer
     ? { $bytes: Array.from(new Uint8Array(value)) }
     : value;
@@ -117,14 +120,18 @@ export class RpcPeer {
   }
 
   private decodeValue(value: unknown): unknown {
-    const { $bytes, $callback, $signal, id } = (value ?? {}) as {
+    const { $bytes, $floats, $callback, $signal, id } = (value ?? {}) as {
       $bytes?: number[];
+      $floats?: number[];
       $callback?: number;
       $signal?: boolean;
       id: number;
     };
     if ($bytes !== undefined) {
       return Uint8Array.from($bytes).buffer;
+    }
+    if ($floats !== undefined) {
+      return Float32Array.from($floats);
     }
     if ($callback !== undefined) {
       return (...args: unknown[]) =>
@@ -140,7 +147,9 @@ export class RpcPeer {
 
   private sendMessage(message: RpcMessage): void {
     const hasBytes =
-      message.type === 'result' && message.value instanceof ArrayBuffer;
+      message.type === 'result' &&
+      (message.value instanceof ArrayBuffer ||
+        message.value instanceof Float32Array);
     this.sendText(JSON.stringify(message, hasBytes ? encodeBytes : undefined));
   }
 }

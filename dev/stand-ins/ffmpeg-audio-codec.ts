@@ -76,7 +76,9 @@ export function createFfmpegAudioCodec(): AudioCodec {
       return convertSamplesToMs(byteCount / BYTES_PER_SAMPLE);
     },
     async measureLevels(path, bucketMs) {
-      return measurePcmLevels(await buffer(decodeToPcm(path)), bucketMs);
+      return Float32Array.from(
+        measurePcmLevels(await buffer(decodeToPcm(path)), bucketMs),
+      );
     },
     async encodeAac(sourcePath, destinationPath, bitsPerSecond) {
       const codecArgs = ['-c:a', 'aac', '-b:a', String(bitsPerSecond)];

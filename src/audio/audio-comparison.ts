@@ -12,8 +12,8 @@ const MAX_RELATIVE_ERROR = 0.25;
 const INAUDIBLE_RMS = 0.001;
 
 function areEnvelopesAligned(
-  original: readonly number[],
-  copy: readonly number[],
+  original: Float32Array,
+  copy: Float32Array,
   delay: number,
 ): boolean {
   for (
@@ -24,7 +24,7 @@ function areEnvelopesAligned(
     let error = 0;
     let tolerance = 0;
     original
-      .slice(blockStart, blockStart + BLOCK_BUCKET_COUNT)
+      .subarray(blockStart, blockStart + BLOCK_BUCKET_COUNT)
       .forEach((level, offset) => {
         error += Math.abs(level - (copy[blockStart + offset + delay] ?? 0));
         tolerance += level * MAX_RELATIVE_ERROR + INAUDIBLE_RMS;
@@ -48,7 +48,7 @@ export async function isSameAudio(
     return false;
   }
   // The last bucket is partial, so padding changes its level.
-  const wholeBuckets = original.slice(0, -1);
+  const wholeBuckets = original.subarray(0, -1);
   for (let delay = 0; delay <= MAX_ENCODER_DELAY_BUCKETS; delay++) {
     if (areEnvelopesAligned(wholeBuckets, copy, delay)) {
       return true;

@@ -31,7 +31,9 @@ export class WaveformStore {
       Math.ceil((note.durationSec * SECOND_MS) / BAR_COUNT),
     );
     const peak = Math.max(...rmsLevels, Number.EPSILON);
-    const levels = rmsLevels.map(rms => Number((rms / peak).toFixed(2)));
+    const levels = Array.from(rmsLevels, rms =>
+      Number((rms / peak).toFixed(2)),
+    );
     await database.executeSql(
       'INSERT OR REPLACE INTO waveforms (noteId, levels) SELECT id, ? FROM notes WHERE id = ?',
       [JSON.stringify(levels), note.id],

@@ -10,7 +10,7 @@ export interface AudioCodec {
     path: string,
     bucketMs: number,
     signal?: AbortSignal,
-  ): Promise<number[]>;
+  ): Promise<Float32Array>;
   /** Writes 16 kHz mono AAC-LC in an M4A container. */
   encodeAac(
     sourcePath: string,

@@ -61,7 +61,10 @@ test('measureLevels returns one level per bucket, including a partial one', asyn
     'step.wav',
     "aevalsrc='0.25*floor(t)':d=2.5:s=16000",
   );
-  assert.deepEqual(await audioCodec.measureLevels(path, 1000), [0, 0.25, 0.5]);
+  assert.deepEqual(
+    await audioCodec.measureLevels(path, 1000),
+    Float32Array.of(0, 0.25, 0.5),
+  );
 });
 
 for (const sampleRate of [22_050, 44_101, 96_000]) {

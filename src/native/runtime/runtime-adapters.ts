@@ -87,7 +87,7 @@ function createAudioCodec(runtime: ModelRuntime): AudioCodec {
     measureLevels: (path, bucketMs, signal) =>
       runAbortable(runtime, signal, token =>
         runtime.measureLevels(path, bucketMs, token),
-      ),
+      ).then(levels => new Float32Array(levels)),
     encodeAac: (sourcePath, destinationPath, bitsPerSecond, signal) =>
       runAbortable(runtime, signal, token =>
         runtime.encodeAac(sourcePath, destinationPath, bitsPerSecond, token),
