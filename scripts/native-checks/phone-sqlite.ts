@@ -1,7 +1,8 @@
 /** Runs the tests on the SQLite source and flags that the Android app compiles. */
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { readText, resolvePath, runCommand } from './commands';
 import { readGradleProperty } from './project-files';
 
@@ -48,6 +49,11 @@ function buildBinding(): string {
       recursive: true,
     });
   }
+  // gyp splits this path at spaces, which the project's own path may contain.
+  const sourceDirectory = mkdtempSync(`${tmpdir()}/sayleaf-sqlite-`);
+  cpSync(resolvePath(PHONE_LIBRARY, 'cpp/sqlite'), sourceDirectory, {
+    recursive: true,
+  });
   runCommand(
     'npx',
     [
@@ -57,10 +63,11 @@ function buildBinding(): string {
       '--jobs=2',
       `--directory=${directory}`,
       `--nodedir=${resolvePath(process.execPath, '../..')}`,
-      `--sqlite3=${resolvePath(PHONE_LIBRARY, 'cpp/sqlite')}`,
+      `--sqlite3=${sourceDirectory}`,
     ],
     { CFLAGS: `${flags} -O1`, CXXFLAGS: '-O1 -w', MAKEFLAGS: '--silent' },
   );
+  rmSync(sourceDirectory, { recursive: true });
   return bindingPath;
 }
 
