@@ -5,7 +5,7 @@ import {
   type LegendListRef,
 } from '@legendapp/list/react-native';
 import type { Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ScrollViewProps } from 'react-native';
 
 type VirtualListProps<Item> = LegendListProps<Item> & {
   ref?: Ref<LegendListRef>;
@@ -14,6 +14,19 @@ type VirtualListProps<Item> = LegendListProps<Item> & {
   /** Raise it to clear a floating button. */
   paddingBottom?: number;
 };
+
+const KEYBOARD_PROPS = Platform.select<
+  Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'>
+>({
+  ios: {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+  },
+  android: {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+  },
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
@@ -35,8 +48,7 @@ export function VirtualList<Item>({
         paddingTop,
         paddingBottom,
       }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...KEYBOARD_PROPS}
       recycleItems={false}
       {...listProps}
     />
