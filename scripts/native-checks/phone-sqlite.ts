@@ -1,7 +1,7 @@
 /** Runs the tests on the SQLite source and flags that the Android app compiles. */
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { readText, resolvePath, runCommand } from './commands';
 import { readGradleProperty } from './project-files';
@@ -38,7 +38,8 @@ function buildBinding(): string {
     .update(inputs.join('\n'))
     .digest('hex')
     .slice(0, 12);
-  const directory = resolvePath('build/phone-sqlite', cacheKey);
+  // gyp splits paths at spaces, which the project's own path may contain.
+  const directory = `${tmpdir()}/sayleaf-phone-sqlite-${cacheKey}`;
   const bindingPath = `${directory}/build/Release/better_sqlite3.node`;
   if (existsSync(bindingPath)) {
     return bindingPath;
@@ -49,9 +50,7 @@ function buildBinding(): string {
       recursive: true,
     });
   }
-  // gyp splits this path at spaces, which the project's own path may contain.
-  const sourceDirectory = mkdtempSync(`${tmpdir()}/sayleaf-sqlite-`);
-  cpSync(resolvePath(PHONE_LIBRARY, 'cpp/sqlite'), sourceDirectory, {
+  cpSync(resolvePath(PHONE_LIBRARY, 'cpp/sqlite'), `${directory}/sqlite`, {
     recursive: true,
   });
   runCommand(
@@ -63,11 +62,10 @@ function buildBinding(): string {
       '--jobs=2',
       `--directory=${directory}`,
       `--nodedir=${resolvePath(process.execPath, '../..')}`,
-      `--sqlite3=${sourceDirectory}`,
+      `--sqlite3=${directory}/sqlite`,
     ],
     { CFLAGS: `${flags} -O1`, CXXFLAGS: '-O1 -w', MAKEFLAGS: '--silent' },
   );
-  rmSync(sourceDirectory, { recursive: true });
   return bindingPath;
 }
 
