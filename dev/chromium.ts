@@ -27,6 +27,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--disable-quic',
+      // As on a phone, scrolling then moves a layer instead of repainting it.
+      '--enable-prefer-compositing-to-lcd-text',
       '--enable-unsafe-swiftshader',
     ],
   };

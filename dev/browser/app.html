@@ -26,6 +26,12 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background: #fff !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Without a size, a
+         virtualized list would render every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

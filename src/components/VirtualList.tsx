@@ -49,7 +49,7 @@ export function VirtualList<Item>({
         paddingBottom,
       }}
       {...KEYBOARD_PROPS}
-      recycleItems={false}
+      recycleItems
       {...listProps}
     />
   );

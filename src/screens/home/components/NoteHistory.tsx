@@ -104,6 +104,8 @@ export function NoteHistory({
             extraData={selectedIds}
             keyExtractor={entry => entry.key}
             getItemType={entry => entry.type}
+            // A recycled row would inherit the swipe offset of a deleted one.
+            recycleItems={false}
             estimatedItemSize={96}
             paddingBottom={RECORD_BUTTON_CLEARANCE}
             onEndReached={loadNextPage}
