@@ -1,6 +1,10 @@
 /** The app's own services on a Node device, for headless, tests and benchmarks. */
 import { availableParallelism, totalmem } from 'node:os';
-import { startServices, stopAudioWork } from '../../src/app/lifecycle';
+import {
+  removeOrphanAudio,
+  startServices,
+  stopAudioWork,
+} from '../../src/app/lifecycle';
 import type { Services } from '../../src/app/services';
 import type { ErrorHandler } from '../../src/common/app-error';
 import type { Device } from '../../src/device/device';
@@ -41,7 +45,9 @@ export async function startNodeApp({
     ...(await engines.loadParts()),
     modelCatalog: engines.modelCatalog,
   };
-  return { ...(await startServices(device, onError)), device };
+  const services = await startServices(device, onError);
+  removeOrphanAudio(services).catch(onError);
+  return { ...services, device };
 }
 
 export async function installModels({

@@ -15,8 +15,13 @@ export function clearCacheDirectory({
   return removeOrphanFiles(fileSystem, fileSystem.cacheDirectory, []);
 }
 
-export function removeOrphanAudio(services: Services): Promise<void> {
-  return services.audioStorage.removeOrphanAudio(async () => {
+/** Call it once after launch. It takes longer as the notebook grows. */
+export async function removeOrphanAudio(services: Services): Promise<void> {
+  if (services.backup.state.getState().phase !== 'idle') {
+    // A restore moves audio into place ahead of its note.
+    return;
+  }
+  await services.audioStorage.removeOrphanAudio(async () => {
     await services.recorder.waitForCommands();
     await services.imports.waitForIdle();
     await services.compression.waitForIdle();
@@ -62,8 +67,6 @@ export async function startServices(
     // The notebook must open even on a full disk, where these steps can fail.
     await runStep().catch(onError);
   }
-  // Not awaited: listing the audio directory takes longer as the notebook grows.
-  removeOrphanAudio(services).catch(onError);
   services.transcriptionQueue.startQueue();
   services.compression.requestCompression();
   device.shareInbox.addFilesListener(files => {
