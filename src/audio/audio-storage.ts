@@ -48,6 +48,7 @@ export class AudioStorage {
   removeOrphanAudio(waitForWriters: () => Promise<void>): Promise<void> {
     const { device, database } = this.config;
     return this.cleanups.runTask(async () => {
+      await device.fileSystem.createDirectory(this.directory);
       const entries = await device.fileSystem.listDirectory(this.directory);
       const candidates = await selectUnreferencedPaths(
         database,

@@ -30,7 +30,7 @@ async function openNotebook(deviceOverrides = {}) {
     ...deviceOverrides,
   });
   const cancelNoteWork = jest.fn(async () => {});
-  await new AudioStorage(notebook).removeOrphanAudio();
+  await new AudioStorage(notebook).removeOrphanAudio(async () => {});
   return {
     ...notebook,
     cancelNoteWork,
