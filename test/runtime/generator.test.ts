@@ -8,6 +8,7 @@ import type {
   GenerationRequest,
   Generator,
 } from '../../src/device/generator';
+import { waitUntil } from '../support/wait-until';
 import {
   ENGINE_OPTIONS,
   createCallOptions,
@@ -116,6 +117,8 @@ describe('generateText', () => {
         { userMessage: '1'.repeat(700) },
         { onProgress: fraction => fractions.push(fraction) },
       );
+      // A native call that ends at once resolves before its queued callbacks.
+      await waitUntil(() => fractions.includes(1));
       assert.ok(fractions.length > 1);
       assert.deepEqual(fractions, [...fractions].sort());
       assert.equal(fractions.at(-1), 1);
@@ -264,6 +267,7 @@ describe('generateText', () => {
       {},
       { onText: update => updates.push(update) },
     );
+    await waitUntil(() => updates.includes(text));
     assert.deepEqual(updates, ['ン', 'ンハ', 'ンハ🍃']);
     assert.equal(text, 'ンハ🍃');
   });

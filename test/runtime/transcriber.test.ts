@@ -13,6 +13,7 @@ import type {
   WindowRequest,
   WindowTranscript,
 } from '../../src/device/transcriber';
+import { waitUntil } from '../support/wait-until';
 import {
   ENGINE_OPTIONS,
   assertClose,
@@ -137,6 +138,8 @@ describe('transcribeWindow', () => {
           onProgress: fraction => fractions.push(fraction),
         },
       );
+      // A native call that ends at once resolves before its queued callbacks.
+      await waitUntil(() => fractions.includes(1));
       assert.ok(fractions[0]! < 1);
       assert.equal(fractions.at(-1), 1);
     });
